@@ -1,0 +1,37 @@
+/** Packages that publish only ES modules, which Jest must transform. */
+const ESM_PACKAGES = [
+  'react-redux',
+  '@reduxjs',
+  'immer',
+  'p-timeout',
+  'p-retry',
+  'is-network-error',
+  'lucide-react-native',
+].join('|');
+
+function createPhoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/phone', '<rootDir>/src', '<rootDir>/phone'],
+    testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`), ...otherPatterns],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'unit',
+      roots: ['<rootDir>/test/unit'],
+      testMatch: ['**/*.test.ts'],
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES})/)`],
+    },
+    createPhoneProject('android'),
+    createPhoneProject('ios'),
+  ],
+};

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { CHROMIUM_LAUNCH_OPTIONS } from './test/support/chromium';
+
+export default defineConfig({
+  outputDir: 'output/test-results',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { launchOptions: CHROMIUM_LAUNCH_OPTIONS },
+  projects: [
+    { name: 'sheet', testDir: 'test/sheet' },
+    { name: 'hosts', testDir: 'test/hosts' },
+    { name: 'studio', testDir: 'test/studio' },
+    {
+      name: 'app',
+      testDir: 'test/app',
+      use: { viewport: { width: 360, height: 640 }, locale: 'mr-IN', hasTouch: true },
+    },
+    { name: 'readers', testDir: 'test/readers' },
+  ],
+});

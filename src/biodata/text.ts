@@ -1,0 +1,25 @@
+/** Control characters and non-characters that XML, and so a Word file, cannot hold. */
+const UNPRINTABLE = /[\u0000-\u0008\u000E-\u001F\u007F\uFFFE\uFFFF]/g;
+/** Zero-width spaces and direction marks. The joiners U+200C and U+200D shape Devanagari and stay. */
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+const LINE_BREAK = /[\n\r\v\f\u2028\u2029]/;
+
+/** Returns `text` as it prints: single spaces, no blank lines, no unprintable characters. */
+export function normalizeText(text: string): string {
+  return (
+    text
+      .replace(UNPRINTABLE, '')
+      .replace(INVISIBLE, '')
+      // Keyboards type ॲ as अ + U+0945, which fonts draw with a dotted circle.
+      .replace(/अ\u200D?\u0945/g, 'ॲ')
+      .split(LINE_BREAK)
+      .map((line) => line.replace(/\s+/g, ' ').trim())
+      .filter((line) => /[^\u200C\u200D ]/.test(line))
+      .join('\n')
+  );
+}
+
+/** Counts code points, so that an emoji counts once. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}

@@ -1,0 +1,20 @@
+import type { FitResult, SheetContent } from './content';
+
+export interface SheetInput {
+  content: SheetContent;
+  designId: string;
+}
+
+/** The app's handle on one sheet page. Every call rejects on a timeout or a terminated renderer. */
+export interface Sheet {
+  /** Shows the fitted pages, scaled to the frame's width. */
+  showPages(input: SheetInput): Promise<FitResult>;
+  /** Multiplies the zoom by `factor`, between the frame's width and four times that. */
+  zoomBy(factor: number): Promise<void>;
+  /** Returns page one as a JPEG `data:` URI, `widthPx` wide. */
+  renderThumbnail(input: SheetInput, widthPx: number): Promise<string>;
+  /** Returns one 1240x1754 JPEG a page. */
+  renderJpegs(input: SheetInput): Promise<Uint8Array[]>;
+  /** Returns the fitted pages as HTML with no script, and with fonts and pictures inlined. */
+  freezeHtml(input: SheetInput): Promise<string>;
+}
