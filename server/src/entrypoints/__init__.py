@@ -1,0 +1,1 @@
+"""Process entry points. Only this package imports both `studio` and the model."""

@@ -1,0 +1,1 @@
+"""The portrait model: face detection, reframing, matting and a studio backdrop."""

@@ -1,0 +1,37 @@
+"""Splits an image into certain foreground, certain background and an unknown band."""
+
+from attrs import frozen
+
+from portrait.arrays import FloatArray, Mask
+from portrait.box import Box
+from portrait.image_ops import dilate_mask, erode_mask
+from portrait.subject import select_person
+
+FOREGROUND_PROBABILITY = 0.85
+BACKGROUND_PROBABILITY = 0.2
+FOREGROUND_MARGIN_PIXELS = 7
+BACKGROUND_MARGIN_PIXELS = 9
+ORNAMENT_MARGIN_PIXELS = 4
+FACE_INSET_RATIO = 0.2
+
+
+@frozen
+class Trimap:
+    foreground: Mask
+    background: Mask
+    unknown: Mask
+
+
+def build_trimap(probability: FloatArray, ornaments: Mask, face: Box) -> Trimap:
+    certain_person = select_person(probability, face, FOREGROUND_PROBABILITY)
+    foreground = erode_mask(certain_person, FOREGROUND_MARGIN_PIXELS) | erode_mask(ornaments, 1.5)
+    # The eyes, nose and mouth are opaque regardless of the segmenter's output.
+    foreground[face.expand_by(-FACE_INSET_RATIO * face.width).to_slices()] = True
+
+    possible_person = select_person(probability, face, BACKGROUND_PROBABILITY)
+    background = ~(
+        foreground
+        | dilate_mask(possible_person, BACKGROUND_MARGIN_PIXELS)
+        | dilate_mask(ornaments, ORNAMENT_MARGIN_PIXELS)
+    )
+    return Trimap(foreground, background, unknown=~foreground & ~background)
