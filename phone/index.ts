@@ -1,0 +1,4 @@
+import { start } from '../src/start';
+import { createPhoneHost } from './host';
+
+start(createPhoneHost());

@@ -1,0 +1,32 @@
+import type { Device } from '../src/host';
+import { listenTo } from './listenTo';
+
+export const device: Device = {
+  getLanguageCode: () => navigator.language.split('-')[0],
+
+  createId: () => crypto.randomUUID(),
+
+  watchOnline(listener) {
+    listener(navigator.onLine);
+    return listenTo(window, ['online', 'offline'], () => listener(navigator.onLine));
+  },
+
+  onSuspend: (listener) =>
+    listenTo(window, ['visibilitychange', 'pagehide'], (event) => {
+      if (event.type === 'pagehide' || document.hidden) listener();
+    }),
+
+  isStorageFullError: (error) => error instanceof DOMException && error.name === 'QuotaExceededError',
+
+  readClipboard: () => navigator.clipboard.readText(),
+
+  writeClipboard: (text) => navigator.clipboard.writeText(text),
+
+  // A page cannot open the browser's settings. A file input needs no permission, so none is refused.
+  openSettings: async () => {},
+
+  async composeEmail(recipient, subject) {
+    window.location.assign(`mailto:${recipient ?? ''}?subject=${encodeURIComponent(subject)}`);
+    return 'opened';
+  },
+};
