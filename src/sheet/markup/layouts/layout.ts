@@ -1,0 +1,11 @@
+import type { Design } from '../../../designs/design';
+import type { SheetContent } from '../../content';
+
+export interface Layout {
+  /** Short content grows up to this body size. */
+  maxBodySizePt: number;
+  /** Returns the children of the first page's text area. */
+  render(content: SheetContent, design: Design): string;
+  /** Rules scoped to the page's `layout-<id>` class. */
+  css: string;
+}
