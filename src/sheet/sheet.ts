@@ -1,4 +1,5 @@
 import type { FitResult, SheetContent } from './content';
+import type { Scene } from './scene';
 
 export interface SheetInput {
   content: SheetContent;
@@ -7,7 +8,7 @@ export interface SheetInput {
 
 /** The app's handle on one sheet page. Every call rejects on a timeout or a terminated renderer. */
 export interface Sheet {
-  /** Shows the fitted pages, scaled to the frame's width. */
+  /** Shows the fitted pages, scaled to the frame's width. Queued calls all use the newest `input`. */
   showPages(input: SheetInput): Promise<FitResult>;
   /** Multiplies the zoom by `factor`, between the frame's width and four times that. */
   zoomBy(factor: number): Promise<void>;
@@ -17,4 +18,6 @@ export interface Sheet {
   renderJpegs(input: SheetInput): Promise<Uint8Array[]>;
   /** Returns the fitted pages as HTML with no script, and with fonts and pictures inlined. */
   freezeHtml(input: SheetInput): Promise<string>;
+  /** Returns the fitted pages as positioned shapes, images and words. */
+  readScene(input: SheetInput): Promise<Scene>;
 }
