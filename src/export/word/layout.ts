@@ -1,0 +1,102 @@
+import type { Picture, SheetContent } from '../../sheet/content';
+import { PHOTO_BORDER_WIDTH, TEXT_WIDTH } from './page';
+import { estimateParagraphHeight, estimateTextWidth } from './textMetrics';
+import { createTextStyles, HEADLINE_IDS, type TextStyleId, type TextStyles } from './textStyles';
+
+export interface SizedPicture {
+  dataUri: string;
+  width: number;
+  height: number;
+}
+
+export type LayoutRow =
+  { kind: 'heading'; heading: string } | { kind: 'field'; label: string; value: string };
+
+/** What both Word formats draw: centred emblems and headlines, then one table of all sections. */
+export interface WordLayout {
+  styles: TextStyles;
+  emblems: SizedPicture[];
+  headlines: { styleId: TextStyleId; text: string }[];
+  rows: LayoutRow[];
+  /** Fills the last column of the first `photoRowCount` rows. Without rows it is centred on the page. */
+  photo: SizedPicture | null;
+  photoRowCount: number;
+  /** A row that is not beside the photo extends over the photo column. */
+  columnWidths: { label: number; colon: number; value: number; photo: number };
+}
+
+/** Between two emblems: two em spaces. */
+export const EMBLEM_SEPARATOR = '\u2003\u2003';
+
+// Multiples of the body size, so that pictures shrink with the text.
+const EMBLEM_HEIGHT_EM = 6.5;
+const PHOTO_WIDTH_EM = 11;
+const PHOTO_ONLY_WIDTH_EM = 20;
+const MIN_LABEL_WIDTH_EM = 7;
+const MAX_LABEL_WIDTH_EM = 12;
+const COLON_WIDTH_EM = 1.5;
+
+const MAX_EMBLEM_WIDTH = 0.8 * TEXT_WIDTH;
+const PHOTO_GUTTER = 14;
+
+function scaleToFit({ dataUri, aspectRatio }: Picture, maxWidth: number, maxHeight: number): SizedPicture {
+  const width = Math.min(maxWidth, maxHeight * aspectRatio);
+  return { dataUri, width, height: width / aspectRatio };
+}
+
+function listRows({ sections }: SheetContent): LayoutRow[] {
+  return sections.flatMap(({ heading, rows }): LayoutRow[] => [
+    { kind: 'heading', heading },
+    ...rows.map(({ label, value }): LayoutRow => ({ kind: 'field', label, value })),
+  ]);
+}
+
+function calculateColumnWidths(rows: LayoutRow[], styles: TextStyles): WordLayout['columnWidths'] {
+  const bodySize = styles.value.fontSize;
+  const labelWidths = rows.map((row) =>
+    row.kind === 'field' ? estimateTextWidth(row.label, styles.label) : 0,
+  );
+  const widestLabel = Math.max(MIN_LABEL_WIDTH_EM * bodySize, ...labelWidths);
+  const label = Math.ceil(Math.min(widestLabel, MAX_LABEL_WIDTH_EM * bodySize));
+  const colon = Math.ceil(COLON_WIDTH_EM * bodySize);
+  const photo = Math.ceil(PHOTO_WIDTH_EM * bodySize) + PHOTO_GUTTER;
+  return { label, colon, value: TEXT_WIDTH - label - colon - photo, photo };
+}
+
+/** The photo's top is level with the first heading. */
+export function getPhotoBlockHeight(photo: SizedPicture, styles: TextStyles): number {
+  return styles.heading.spaceBefore + photo.height + 2 * PHOTO_BORDER_WIDTH + styles.heading.spaceAfter;
+}
+
+/** Assumes that no text wraps, so that in any font the rows reach the photo's bottom and leave no gap. */
+function countPhotoRows(rows: LayoutRow[], photo: SizedPicture, styles: TextStyles): number {
+  let remainingHeight = getPhotoBlockHeight(photo, styles);
+  for (const [index, row] of rows.entries()) {
+    if (remainingHeight <= 0) return index;
+    remainingHeight -=
+      row.kind === 'heading'
+        ? estimateParagraphHeight(row.heading, styles.heading, Infinity)
+        : estimateParagraphHeight(row.value, styles.value, Infinity);
+  }
+  return rows.length;
+}
+
+export function createLayout(content: SheetContent, bodySize: number, rowGap: number): WordLayout {
+  const styles = createTextStyles(bodySize, rowGap);
+  const rows = listRows(content);
+  const photoWidth = bodySize * (rows.length > 0 ? PHOTO_WIDTH_EM : PHOTO_ONLY_WIDTH_EM);
+  const photo = content.photo && scaleToFit(content.photo, photoWidth, Infinity);
+  return {
+    styles,
+    emblems: content.emblems.map((emblem) =>
+      scaleToFit(emblem, MAX_EMBLEM_WIDTH, EMBLEM_HEIGHT_EM * bodySize),
+    ),
+    headlines: HEADLINE_IDS.map((styleId) => ({ styleId, text: content[styleId] })).filter(
+      ({ text }) => text !== '',
+    ),
+    rows,
+    photo,
+    photoRowCount: photo ? countPhotoRows(rows, photo, styles) : 0,
+    columnWidths: calculateColumnWidths(rows, styles),
+  };
+}
