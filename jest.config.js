@@ -4,8 +4,6 @@ const ESM_PACKAGES = [
   '@reduxjs',
   'immer',
   'p-timeout',
-  'p-retry',
-  'is-network-error',
   'lucide-react-native',
 ].join('|');
 

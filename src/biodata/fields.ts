@@ -85,3 +85,12 @@ export function listMissingKeys(fields: readonly NewField[], section: Section): 
   const presentKeys = new Set(fields.map((field) => field.key));
   return FIELD_KEYS.filter((key) => FIELD_DEFINITIONS[key].section === section && !presentKeys.has(key));
 }
+
+/** Returns the free text of `field`: a picker's detail, or any other field's value. */
+export function getTypedText(field: NewField): string {
+  return field.type === 'picker' ? (field.detail ?? '') : field.value;
+}
+
+export function replaceTypedText<AnyField extends NewField>(field: AnyField, text: string): AnyField {
+  return field.type === 'picker' ? { ...field, detail: text } : { ...field, value: text };
+}

@@ -9,6 +9,7 @@ export const MAX_AGE = 100;
 
 export const MAX_FIELD_COUNT = 500;
 export const MAX_BIODATA_COUNT = 500;
+export const MAX_BACKUP_MEGABYTES = 500;
 
 export const PHOTO_WIDTH_PX = 900;
 export const PHOTO_HEIGHT_PX = 1200;

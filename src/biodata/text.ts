@@ -23,3 +23,17 @@ export function normalizeText(text: string): string {
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
+
+/** Tells whether `text`, as it prints, has more than `maxLength` characters. */
+export function exceedsLength(text: string, maxLength: number): boolean {
+  return countCharacters(normalizeText(text)) > maxLength;
+}
+
+/** Returns the first of `text (2)`, `text (3)`, … that is not in `existingTexts`. */
+export function appendCopyNumber(text: string, existingTexts: ReadonlySet<string>): string {
+  const stem = text.replace(/ ?\(\d{1,3}\)$/, '');
+  for (let copyNumber = 2; ; copyNumber++) {
+    const candidate = `${stem} (${copyNumber})`.trim();
+    if (!existingTexts.has(candidate)) return candidate;
+  }
+}
