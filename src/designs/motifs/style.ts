@@ -1,0 +1,40 @@
+import type { DrawContext } from './context';
+import { applyPaint, placeAt, type Markup } from './svg';
+
+export interface MotifColors {
+  fill: string;
+  /** The second fill, for inner petals and other parts. */
+  detail: string;
+  outline: string;
+}
+
+export interface MotifStyle extends MotifColors {
+  /** Millimetres: the radius of a round motif, otherwise its height. */
+  size: number;
+  /** Millimetres. */
+  lineWidth?: number;
+}
+
+/** Motifs are drawn in coordinates where this many units equal `MotifStyle.size`. */
+const MOTIF_UNITS = 100;
+
+/** Scales `shapes` from motif units to millimetres, sets their default paint and returns a `<use>`. */
+export function defineMotif(context: DrawContext, style: MotifStyle, shapes: Markup): string {
+  const { size, fill, outline, lineWidth = 0.2 } = style;
+  const scale = size / MOTIF_UNITS;
+  const paint = { fill, stroke: outline, strokeWidth: lineWidth / scale };
+  return context.defineSymbol(placeAt({ scale }, applyPaint(paint, shapes)));
+}
+
+/** Outlines only, for low-ink frames. */
+export function getLineColors({ paper, primary }: DrawContext): MotifColors {
+  return { fill: paper, detail: paper, outline: primary };
+}
+
+export function getGoldColors({ accent, accentLight, primary }: DrawContext): MotifColors {
+  return { fill: accent, detail: accentLight, outline: primary };
+}
+
+export function getPetalColors({ secondary, secondaryLight, paper }: DrawContext): MotifColors {
+  return { fill: secondary, detail: secondaryLight, outline: paper };
+}
