@@ -1,5 +1,5 @@
 import type { ImagePicker, PickResult } from '../src/host';
-import { exceedsByteLimit, exceedsPixelLimit, limitSize, type PixelSize } from '../src/pictureSize';
+import { exceedsByteLimit, exceedsPixelLimit, limitSize, type PixelSize } from './pictureSize';
 import { chooseFile } from './chooseFile';
 import { renderJpeg } from './renderJpeg';
 

@@ -1,5 +1,5 @@
 import { PHOTO_JPEG_QUALITY } from '../src/biodata/limits';
-import type { PixelSize } from '../src/pictureSize';
+import type { PixelSize } from './pictureSize';
 import { readBlob } from './blobs';
 
 /** Encodes what `draw` paints on a white canvas. Only pixels reach the file, so it has no EXIF. */

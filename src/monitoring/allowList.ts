@@ -3,21 +3,22 @@ import type { ErrorEvent, Event, Exception, StackFrame, TransactionEvent } from 
 
 export type EventTags = { appVersion: string; installId: string };
 
-/** A Hermes bundle, or a web chunk with its content hash. */
-const BUNDLE_NAME_PATTERN = /^(index\.android\.bundle|main\.jsbundle|\w+-[0-9a-f]{32}\.js)$/;
+const HERMES_BUNDLE_PATTERN = /(index\.android\.bundle|main\.jsbundle)$/;
+const WEB_CHUNK_PATTERN = /[\w-]+-[0-9a-f]{32}\.js$/;
 const ERROR_TYPE_PATTERN = /^[A-Za-z]*(Error|Exception|Rejection)$/;
 const TASK_NAME_PATTERN = /^[a-z][A-Za-z.-]*$/;
 
 /**
  * Keeps positions in the app's bundles. `error.stack` starts with `message`, whose lines Sentry
- * can parse as frames, so a frame whose position occurs in `message` is dropped too.
+ * can parse as frames, so a frame whose file name occurs in `message` is dropped too.
  */
 function rebuildFrames(frames: readonly StackFrame[], message: string): StackFrame[] {
-  return frames.flatMap(({ filename = '', lineno, colno }) => {
-    const bundleName = filename.slice(filename.lastIndexOf('/') + 1);
-    const isBundlePosition = BUNDLE_NAME_PATTERN.test(bundleName) && lineno !== undefined;
-    if (!isBundlePosition || message.includes(`${bundleName}:${lineno}`)) return [];
-    return [{ filename: `app:///${bundleName}`, lineno, colno, in_app: true }];
+  return frames.flatMap(({ filename = '', lineno, colno = 0 }) => {
+    const hermesBundleName = HERMES_BUNDLE_PATTERN.exec(filename)?.[0];
+    const bundleName = hermesBundleName ?? WEB_CHUNK_PATTERN.exec(filename)?.[0];
+    if (!bundleName || message.includes(bundleName)) return [];
+    // Hermes counts columns from 0, and Sentry from 1.
+    return [{ filename: `app:///${bundleName}`, lineno, colno: hermesBundleName ? colno + 1 : colno }];
   });
 }
 
@@ -25,7 +26,7 @@ function rebuildException({ type = '', value = '', mechanism, stacktrace }: Exce
   return {
     type: ERROR_TYPE_PATTERN.test(type) ? type : 'Error',
     mechanism: { type: 'generic', handled: mechanism?.handled },
-    stacktrace: { frames: rebuildFrames(stacktrace?.frames ?? [], value) },
+    stacktrace: { frames: rebuildFrames(stacktrace?.frames ?? [], String(value)) },
   };
 }
 

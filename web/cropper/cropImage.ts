@@ -1,6 +1,6 @@
 import { PHOTO_HEIGHT_PX, PHOTO_WIDTH_PX } from '../../src/biodata/limits';
 import type { CropLabels } from '../../src/host';
-import { limitSize } from '../../src/pictureSize';
+import { limitSize } from '../pictureSize';
 import { toBlob } from '../blobs';
 import { renderJpeg } from '../renderJpeg';
 import type { CropSelection } from './CropDialog';

@@ -1,5 +1,4 @@
-// The size rules that both hosts apply to a picked picture.
-import { MAX_PICTURE_MEGABYTES, MAX_PICTURE_MEGAPIXELS } from './biodata/limits';
+import { MAX_PICTURE_MEGABYTES, MAX_PICTURE_MEGAPIXELS } from '../src/biodata/limits';
 
 export interface PixelSize {
   width: number;
