@@ -6,9 +6,23 @@ import type { OrnamentId } from './ornaments';
 export const DESIGN_CATEGORIES = ['traditional', 'simple', 'modern'] as const;
 export type DesignCategory = (typeof DESIGN_CATEGORIES)[number];
 
-export type LayoutId = 'photo-right' | 'photo-left';
-export type HeadingStyle = 'rule' | 'centered' | 'ribbon' | 'pill' | 'band' | 'underline' | 'plain';
-export type PhotoShape = 'rectangle' | 'rounded' | 'arch' | 'oval' | 'circle';
+export type LayoutId =
+  | 'photo-right'
+  | 'photo-left'
+  | 'medallion'
+  | 'triptych'
+  | 'two-columns'
+  | 'table'
+  | 'margin-headings'
+  | 'cards'
+  | 'side-panel'
+  | 'side-column'
+  | 'banner';
+export type HeadingStyle =
+  'rule' | 'centered' | 'ribbon' | 'cartouche' | 'pill' | 'outline' | 'band' | 'bar' | 'underline' | 'plain';
+export type RowStyle = 'colon' | 'lined' | 'striped' | 'ruled' | 'tiles';
+export type PhotoShape =
+  'rectangle' | 'ornate' | 'rounded' | 'offset' | 'leaf' | 'arch' | 'chaitya' | 'oval' | 'circle' | 'lotus';
 
 export interface Design {
   /** Stored in saved biodatas, so it never changes. */
@@ -19,11 +33,12 @@ export interface Design {
   frame: FrameId;
   palette: Palette;
   fonts: { body: BodyFontId; display: FontId };
-  heading: HeadingStyle;
+  headingStyle: HeadingStyle;
+  rowStyle: RowStyle;
   photoShape: PhotoShape;
   /** The ornament under the title. */
   divider?: OrnamentId;
-  /** The ornament beside each section heading. */
+  /** The ornament beside each section heading, in the heading styles that have one. */
   bullet?: OrnamentId;
   /** White paper and line art, for the photocopier. */
   isLowInk: boolean;

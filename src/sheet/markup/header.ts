@@ -21,16 +21,19 @@ function renderScaledText(className: string, text: string, fullSizeLength: numbe
   });
 }
 
-export function renderEmblems({ emblems }: SheetContent): string {
+function renderEmblems({ emblems }: SheetContent): string {
   return renderBox('emblems', emblems.map(renderEmblem));
 }
 
-export function renderTitles({ headerLine, title }: SheetContent): string {
-  return renderScaledText('header-line', headerLine, 60) + renderScaledText('title', title, 30);
+function renderTitles({ headerLine, title }: SheetContent): string {
+  return renderBox('titles', [
+    renderScaledText('header-line', headerLine, 60),
+    renderScaledText('title', title, 26),
+  ]);
 }
 
 export function renderName({ name }: SheetContent): string {
-  return renderScaledText('name', name, 26);
+  return renderScaledText('name', name, 24);
 }
 
 /** Returns the emblems, the header line, the title and the divider, centred one under another. */
@@ -42,20 +45,33 @@ export function renderCenteredHeader(content: SheetContent, design: Design): str
   ]);
 }
 
+/** Returns the emblems with the header line and the title beside them. */
+export function renderInlineHeader(content: SheetContent): string {
+  return renderBox('inline-header', [renderEmblems(content), renderTitles(content)]);
+}
+
 export const HEADER_CSS = /* CSS */ `
-.page { --emblem-size: 6.6; --title-size: 1.5; --name-size: 2.1; }
+.page { --emblem-size: 6.4; --title-size: 1.45; --name-size: 2.4; }
+.page[lang='en'] { --script-scale: 0.86; }
 .emblems { display: flex; flex: none; justify-content: center; align-items: center; }
 .emblem {
   width: calc(var(--unit) * var(--emblem-size) * var(--width));
   height: calc(var(--unit) * var(--emblem-size) * var(--height));
 }
-.emblem + .emblem { margin-left: var(--unit); }
+.emblem + .emblem { margin-left: calc(var(--unit) * 0.7); }
 .emblem-disc { border-radius: 50%; }
-.header-line { font-size: max(9pt, var(--unit) * 1.08 * var(--text-scale)); color: var(--heading-color); }
-.title, .name { font-family: var(--headline-font); font-weight: 700; line-height: 1.4; color: var(--heading-color); }
-.title { font-size: max(9pt, var(--unit) * var(--title-size) * var(--text-scale)); }
-.name { font-size: max(11pt, var(--unit) * var(--name-size) * var(--text-scale)); }
+.titles { min-width: 0; }
+.header-line { font-size: max(9pt, var(--unit) * 1.08 * var(--text-scale)); color: var(--text-color); }
+.title, .name { font-family: var(--headline-font); font-weight: 700; line-height: 1.36; color: var(--heading-color); }
+.title { font-size: max(9pt, var(--unit) * var(--title-size) * var(--text-scale) * var(--script-scale, 1)); }
+.name { font-size: max(11pt, var(--unit) * var(--name-size) * var(--text-scale) * var(--script-scale, 1)); }
+.divider { width: calc(var(--unit) * 1.5 * var(--aspect-ratio)); height: calc(var(--unit) * 1.5); }
+
 .centered-header, .content > .name { text-align: center; }
-.centered-header .emblems { margin-bottom: calc(var(--unit) * 0.4); }
+.centered-header .emblems { margin-bottom: calc(var(--unit) * 0.45); }
 .centered-header .divider { margin: 0 auto; }
+.content > * + .name, .centered-header + .name { margin-top: calc(var(--unit) * 0.45); }
+
+.inline-header { --emblem-size: 6; display: flex; align-items: center; }
+.inline-header .emblems { margin-right: var(--unit); }
 `;

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-type Style = Record<string, string | number>;
+export type Style = Record<string, string | number>;
 
 export function renderStyle(style: Style): string {
   const declarations = Object.entries(style).map(([property, value]) => `${property}:${value}`);

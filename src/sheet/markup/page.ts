@@ -1,40 +1,50 @@
 import type { Design } from '../../designs/design';
-import type { FontId } from '../../designs/fonts';
 import { FRAMES } from '../../designs/frames';
+import { mixColors } from '../../designs/motifs/context';
 import type { SheetContent } from '../content';
-import { renderBox, renderStyle } from './html';
+import { getFontStyle } from './fontStyle';
+import { renderStyle, type Style } from './html';
 import { renderImage } from './images';
-import { LAYOUTS } from './layouts';
-import { renderSections } from './sections';
+import { selectLayout } from './layouts';
+import { renderContinuation } from './layouts/continuation';
+import { estimateLineCount } from './lineCount';
 
-/** These faces misdraw some conjuncts, so they never set text that a user typed. */
-const FIXED_TEXT_FONT_IDS: FontId[] = ['baloo', 'inknut'];
+const FULL_PAGE_LINE_COUNT = 26;
 
-function renderPage(className: string, innerHtml: string, content: SheetContent, design: Design): string {
-  const { palette, fonts } = design;
-  const { top, right, bottom, left } = FRAMES[design.frame].insets;
-  const style = renderStyle({
+function getDesignStyle({ palette, frame, fonts }: Design): Style {
+  const { insets } = FRAMES[frame];
+  return {
     ...Object.fromEntries(Object.entries(palette).map(([role, color]) => [`--${role}`, color])),
-    '--body-font': fonts.body,
-    '--display-font': fonts.display,
-    '--headline-font': FIXED_TEXT_FONT_IDS.includes(fonts.display) ? fonts.body : fonts.display,
-    padding: `${top}mm ${right}mm ${bottom}mm ${left}mm`,
-  });
-  const classes = `page ${className} heading-${design.heading} photo-${design.photoShape}`;
+    ...Object.fromEntries(Object.entries(insets).map(([side, length]) => [`--inset-${side}`, `${length}mm`])),
+    ...getFontStyle(fonts),
+    '--pale-accent': mixColors(palette.accent, palette.paper, 0.55),
+  };
+}
+
+/** The header and photo grow by up to a fifth as the rows fall short of `FULL_PAGE_LINE_COUNT`. */
+function getHeaderScale({ sections }: SheetContent): number {
+  return Math.min(1.2, Math.max(1, Math.sqrt(FULL_PAGE_LINE_COUNT / estimateLineCount(sections))));
+}
+
+function renderPage(className: string, innerHtml: string, content: SheetContent, style: Style): string {
+  const attributes = `class="page ${className}" lang="${content.language}"${renderStyle(style)}`;
   const textArea = `<div class="text-area"><div class="content aligns-labels">${innerHtml}</div></div>`;
-  return `<div class="${classes}" lang="${content.language}"${style}>${renderImage('frame', 'frame')}${textArea}</div>`;
+  return `<div ${attributes}>${renderImage('frame')}${textArea}</div>`;
 }
 
 export function renderFirstPage(content: SheetContent, design: Design): string {
-  return renderPage(
-    `layout-${design.layout}`,
-    LAYOUTS[design.layout].render(content, design),
-    content,
-    design,
-  );
+  const layout = selectLayout(content, design);
+  return renderPage(layout.className, layout.render(content, design), content, {
+    ...getDesignStyle(design),
+    '--header-scale': getHeaderScale(content),
+  });
 }
 
 export function renderContinuationPage(content: SheetContent, design: Design, pageNumber: number): string {
-  const innerHtml = renderBox('page-number', [String(pageNumber)]) + renderSections(content.sections, design);
-  return renderPage('continuation', innerHtml, content, design);
+  return renderPage(
+    'continuation',
+    renderContinuation(content, design, pageNumber),
+    content,
+    getDesignStyle(design),
+  );
 }

@@ -1,17 +1,33 @@
+import type { Design } from '../../designs/design';
 import type { SheetContent } from '../content';
+import { PHOTO_MOUNTS } from './drawings/photoMounts';
 import { renderBox } from './html';
 import { renderImage } from './images';
 
-export function renderPhoto({ photo }: SheetContent): string {
-  return photo ? renderBox('photo', [renderImage('photo', 'photo-image')]) : '';
+function toPhotoLength(mountUnits: number): string {
+  return `calc(var(--photo-width) * ${mountUnits / 100})`;
+}
+
+/** Returns the photo on its mount, sized by the `--photo-width` that the layout sets. */
+export function renderPhoto({ photo }: SheetContent, { photoShape }: Design): string {
+  if (!photo) return '';
+  const { drawing, photoBox, borderRadius } = PHOTO_MOUNTS[photoShape];
+  const image = renderImage('photo', 'photo-image', {
+    left: toPhotoLength(photoBox.x),
+    top: toPhotoLength(photoBox.y),
+    width: toPhotoLength(photoBox.width),
+    height: toPhotoLength(photoBox.height),
+    'border-radius': borderRadius,
+  });
+  return renderBox('photo', [renderImage('photo-mount'), image], {
+    width: toPhotoLength(drawing.width),
+    height: toPhotoLength(drawing.height),
+  });
 }
 
 export const PHOTO_CSS = /* CSS */ `
-.page { --photo-size: 11; }
-.photo { flex: none; align-self: flex-start; padding: 3px; border: 2px solid var(--accent); }
-.photo-image {
-  width: calc(var(--unit) * var(--photo-size));
-  height: calc(var(--unit) * var(--photo-size) * 4 / 3);
-  object-fit: cover;
-}
+.page { --photo-width: calc(var(--unit) * 12); }
+.photo { position: relative; flex: none; }
+.photo-mount { width: 100%; height: 100%; }
+.photo-image { position: absolute; object-fit: cover; object-position: 50% 15%; }
 `;

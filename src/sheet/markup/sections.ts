@@ -1,26 +1,21 @@
-import escapeHtml from 'escape-html';
-import type { DocumentRow, DocumentSection } from '../../biodata/document';
+import type { DocumentSection } from '../../biodata/document';
 import type { Design } from '../../designs/design';
 import { renderHeading } from './headings';
 import { renderBox, renderStyle } from './html';
-import { estimateLineCount } from './lineCount';
+import { estimateLineCount, splitSections } from './lineCount';
+import { renderRows } from './rows';
 
-function renderRow({ label, value }: DocumentRow): string {
-  return renderBox('row', [
-    `<div class="label"><span class="label-text">${escapeHtml(label)}</span></div>`,
-    '<div class="colon">:</div>',
-    `<div class="value">${escapeHtml(value)}</div>`,
-  ]);
-}
-
-export function renderSection(section: DocumentSection, design: Design): string {
+/** Returns a section's heading above `bodyHtml`, which holds its rows in order. */
+export function renderSectionBox(section: DocumentSection, design: Design, bodyHtml: string): string {
   const style = renderStyle({ '--weight': estimateLineCount([section]) });
-  const innerHtml = renderHeading(section.heading, design) + renderBox('rows', section.rows.map(renderRow));
-  return `<div class="section" data-section="${section.id}"${style}>${innerHtml}</div>`;
+  const heading = renderHeading(section.heading, design);
+  return `<div class="section" data-section="${section.id}"${style}>${heading}${bodyHtml}</div>`;
 }
 
 export function renderSections(sections: DocumentSection[], design: Design): string {
-  return sections.map((section) => renderSection(section, design)).join('');
+  return sections
+    .map((section) => renderSectionBox(section, design, renderRows(section.rows, design.rowStyle)))
+    .join('');
 }
 
 /** Returns `children` side by side. They take the share of spare height that `sections` would. */
@@ -28,14 +23,26 @@ export function renderSplit(children: string[], sections: DocumentSection[]): st
   return renderBox('split', children, { '--weight': estimateLineCount(sections) });
 }
 
+/** Returns `sections` in two columns of about equal height. `lead` heads the left column. */
+export function renderTwoColumns(
+  sections: DocumentSection[],
+  design: Design,
+  lead = { html: '', lineCount: 0 },
+): string {
+  const [left, right] = splitSections(sections, (estimateLineCount(sections) - lead.lineCount) / 2);
+  const columns = [lead.html + renderSections(left, design), renderSections(right, design)];
+  return renderSplit(
+    columns.map((html) => renderBox('column half aligns-labels', [html])),
+    sections,
+  );
+}
+
 export const SECTIONS_CSS = /* CSS */ `
-.section, .rows, .column { display: flex; flex-direction: column; }
-.section { flex: var(--weight) 0 auto; padding-top: 0.7em; }
-.rows { flex: 1 0 auto; }
-.row { display: flex; flex: 1 0 auto; padding: 0.06em 0; }
-.label { flex: none; width: var(--label-width, 100%); max-width: 10.5em; font-weight: 700; }
-.colon { flex: none; width: 1.5em; text-align: center; }
-.value { flex: 1; min-width: 0; white-space: pre-line; }
+.section, .column { display: flex; flex-direction: column; }
+.section { flex: var(--weight) 0 auto; padding-top: 0.75em; }
 .split { display: flex; flex: var(--weight) 0 auto; }
 .column { flex: 1; min-width: 0; }
+.half { --max-label-width: 7.6em; --label-gap: 0em; --tile-width: 50%; }
+.half + .half { margin-left: 1.6em; }
+.half .rows-colon .row { padding: 0.12em 0; }
 `;

@@ -2,10 +2,11 @@ import type { Design } from '../../../designs/design';
 import type { SheetContent } from '../../content';
 
 export interface Layout {
+  /** The class of the page element. */
+  className: string;
   /** Short content grows up to this body size. */
   maxBodySizePt: number;
   /** Returns the children of the first page's text area. */
   render(content: SheetContent, design: Design): string;
-  /** Rules scoped to the page's `layout-<id>` class. */
   css: string;
 }

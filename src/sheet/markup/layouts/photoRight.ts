@@ -1,23 +1,30 @@
+import { splitContactFooter } from '../footer';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
-import { splitSections } from '../lineCount';
+import { PHOTO_LINE_COUNT, splitSections } from '../lineCount';
 import { renderPhoto } from '../photo';
 import { renderSections, renderSplit } from '../sections';
 import type { Layout } from './layout';
 
 /** The classic wedding card: a centred header and name, and the photo to the right of the first rows. */
 export const photoRight: Layout = {
+  className: 'photo-right',
   maxBodySizePt: 15,
   render(content, design) {
-    const [leading, trailing] = splitSections(content.sections, 10);
+    const { body, footerHtml } = splitContactFooter(content.sections, design);
+    const [leading, trailing] = splitSections(body, PHOTO_LINE_COUNT);
     return [
       renderCenteredHeader(content, design),
       renderName(content),
-      renderSplit([renderBox('column', [renderSections(leading, design)]), renderPhoto(content)], leading),
+      renderSplit(
+        [renderBox('column', [renderSections(leading, design)]), renderPhoto(content, design)],
+        leading,
+      ),
       renderSections(trailing, design),
+      footerHtml,
     ].join('');
   },
   css: /* CSS */ `
-.layout-photo-right .photo { margin: 1.4em 0 0 1.4em; }
+.photo-right .photo { align-self: center; margin: 1em 0 0 1.2em; }
 `,
 };

@@ -3,10 +3,10 @@ import type { Design } from '../../../designs/design';
 import type { FitResult, SheetContent } from '../../content';
 import {
   getImageSource,
-  getMaxBodySizePt,
   MIN_BODY_SIZE_PT,
   renderContinuationPage,
   renderFirstPage,
+  selectLayout,
   type ImageKey,
 } from '../../markup';
 import { fitBodySize } from './bodySize';
@@ -42,7 +42,7 @@ export function layOutPages(
     container,
     renderFirstPage({ ...content, sections: takeCandidateRows(content.sections) }, design),
   );
-  const bodySizePt = fitBodySize(firstPage, getMaxBodySizePt(design));
+  const bodySizePt = fitBodySize(firstPage, selectLayout(content, design).maxBodySizePt);
   let remainingSections: DocumentSection[] =
     bodySizePt === null ? removeOverflow(firstPage, content.sections) : [];
   firstPage.classList.add('is-justified');

@@ -1,0 +1,39 @@
+import type { Design } from '../../designs/design';
+import type { BodyFontId, FontId } from '../../designs/fonts';
+import type { Style } from './html';
+
+/** These faces misdraw some conjuncts, so they never set text that a user can type. */
+const FIXED_TEXT_FONT_IDS: FontId[] = ['baloo', 'inknut'];
+
+/** `scale` evens out the faces' apparent sizes. `shift` (em, downwards) centres their letters in a box. */
+const FONT_METRICS: Record<FontId, { scale: number; shift: number }> = {
+  'noto-sans': { scale: 1, shift: 0.04 },
+  'noto-serif': { scale: 1, shift: 0.12 },
+  mukta: { scale: 1.04, shift: 0.03 },
+  hind: { scale: 1.04, shift: 0.09 },
+  baloo: { scale: 1.06, shift: 0.05 },
+  poppins: { scale: 0.95, shift: 0.04 },
+  kalam: { scale: 1.06, shift: 0.1 },
+  inknut: { scale: 0.9, shift: 0 },
+};
+
+/** Mukta's letters are small for its size, so it needs less leading. */
+const LINE_HEIGHTS: Record<BodyFontId, number> = {
+  'noto-sans': 1.33,
+  'noto-serif': 1.33,
+  mukta: 1.26,
+  hind: 1.3,
+};
+
+export function getFontStyle({ body, display }: Design['fonts']): Style {
+  const { scale, shift } = FONT_METRICS[display];
+  return {
+    '--body-font': body,
+    '--body-shift': FONT_METRICS[body].shift,
+    '--line-height': LINE_HEIGHTS[body],
+    '--display-font': display,
+    '--headline-font': FIXED_TEXT_FONT_IDS.includes(display) ? body : display,
+    '--display-scale': scale,
+    '--display-shift': shift,
+  };
+}

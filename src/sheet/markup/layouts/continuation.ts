@@ -1,0 +1,28 @@
+import type { Design } from '../../../designs/design';
+import type { SheetContent } from '../../content';
+import { renderBox, renderText } from '../html';
+import { renderOrnament } from '../images';
+import { renderSections } from '../sections';
+
+/** A longer name is left out of the running head, so that every page has room for rows. */
+const MAX_RUNNING_NAME_LENGTH = 80;
+
+/** Returns the children of a later page's text area: the name and page number, then one column of rows. */
+export function renderContinuation(
+  { name, language, sections }: SheetContent,
+  design: Design,
+  pageNumber: number,
+): string {
+  const pageLabel = pageNumber.toLocaleString(language === 'en' ? 'en' : `${language}-u-nu-deva`);
+  const hasRunningName = name !== '' && name.length <= MAX_RUNNING_NAME_LENGTH;
+  const runningHead = renderText('running-head', hasRunningName ? `${name} · ${pageLabel}` : pageLabel);
+  return (
+    renderBox('centered-header', [runningHead, renderOrnament('divider', design)]) +
+    renderSections(sections, design)
+  );
+}
+
+export const CONTINUATION_CSS = /* CSS */ `
+.running-head { font: 700 14pt/1.5 var(--headline-font); color: var(--primary); }
+.continuation .row { padding-top: 0.2em; padding-bottom: 0.2em; }
+`;
