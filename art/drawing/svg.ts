@@ -55,7 +55,7 @@ function fillElement(tagAndGeometry: string, paint: Paint): Markup {
 
 /** The filter region hugs the shape, because the cost of a blur grows with the region's area. */
 function applyOptions(element: Markup, points: Point[], { opacity = 1, blur = 0 }: PaintOptions): Markup {
-  if (blur === 0) return `<g fill-opacity="${opacity}">${element}</g>`;
+  if (blur === 0) return applyOpacity(opacity, element);
   const { x, y, width, height } = getBounds(points, blur * 3 + 2);
   const region = `x="${x}" y="${y}" width="${width}" height="${height}"`;
   const id = createId(region + blur);
@@ -136,8 +136,9 @@ export function applyTransform(transform: string, ...layers: Markup[]): Markup {
   return `<g transform="${transform}">${layers.join('')}</g>`;
 }
 
+/** Applies `opacity` to each fill and stroke separately, which needs no offscreen buffer. */
 export function applyOpacity(opacity: number, ...layers: Markup[]): Markup {
-  return `<g opacity="${opacity}">${layers.join('')}</g>`;
+  return `<g fill-opacity="${opacity}" stroke-opacity="${opacity}">${layers.join('')}</g>`;
 }
 
 /** Draws `layers` and their reflection across x = 0. */
@@ -152,12 +153,18 @@ export function repeatRadially(count: number, ...layers: Markup[]): Markup {
   ).join('');
 }
 
+function clipToElement(element: Markup, layers: Markup[]): Markup {
+  const id = createId(element);
+  return `<clipPath id="${id}">${element}</clipPath><g clip-path="url(#${id})">${layers.join('')}</g>`;
+}
+
 export function clipToShape(outline: PointList, ...layers: Markup[]): Markup {
-  const id = createId(outline);
-  return (
-    `<clipPath id="${id}"><path d="${buildPathData(outline, 'closed')}"/></clipPath>` +
-    `<g clip-path="url(#${id})">${layers.join('')}</g>`
-  );
+  return clipToElement(`<path d="${buildPathData(outline, 'closed')}"/>`, layers);
+}
+
+/** The circle is centered on the origin. */
+export function clipToCircle(radius: number, ...layers: Markup[]): Markup {
+  return clipToElement(`<circle r="${radius}"/>`, layers);
 }
 
 export function createDocument({ x, y, width, height }: Bounds, ...layers: Markup[]): Markup {
