@@ -10,14 +10,17 @@ export type FontWeight = 400 | 700;
 
 /** One font file. */
 export interface Face {
-  /** `<family>-<weight>`. */
   id: string;
   family: FontId;
   weight: FontWeight;
 }
 
+export function getFaceId(family: string, weight: number): string {
+  return `${family}-${weight}`;
+}
+
 function createFace(family: FontId, weight: FontWeight): Face {
-  return { id: `${family}-${weight}`, family, weight };
+  return { id: getFaceId(family, weight), family, weight };
 }
 
 export const FACES: readonly Face[] = [
@@ -27,5 +30,7 @@ export const FACES: readonly Face[] = [
 
 /** Returns the faces that a design with `fonts` can use. */
 export function listFaces(fonts: { body: FontId; display: FontId }): Face[] {
-  return FACES.filter(({ family }) => family === fonts.body || family === fonts.display);
+  return FACES.filter(
+    ({ family, weight }) => family === fonts.body || (family === fonts.display && weight === 700),
+  );
 }

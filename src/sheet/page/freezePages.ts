@@ -1,0 +1,13 @@
+import { listFaces } from '../../designs/fonts';
+import { SHEET_CSS } from '../markup';
+import type { FrozenPages } from '../protocol';
+import { encodePrintPictures } from './printPictures';
+import type { FittedPages } from './stage';
+
+export function freezePages({ pages, design }: FittedPages): FrozenPages {
+  let pagesHtml = pages.map((page) => page.outerHTML).join('');
+  for (const [picture, dataUri] of encodePrintPictures(pages)) {
+    pagesHtml = pagesHtml.replace(picture.src, dataUri);
+  }
+  return { css: SHEET_CSS, pagesHtml, faces: listFaces(design.fonts) };
+}

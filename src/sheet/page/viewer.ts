@@ -1,0 +1,67 @@
+// The visible preview: copies of the fitted pages, scaled by a transform so that their layout never changes.
+import type { SheetContent } from '../content';
+import { getDocumentTitle } from '../documentTitle';
+import { SHEET_CSS } from '../markup';
+import { PAGE_HEIGHT_PX, PAGE_WIDTH_PX } from '../scene';
+import { watchPinch, type Point } from './pinch';
+
+const MAX_ZOOM = 4;
+const MARGIN_PX = 20;
+const LIST_WIDTH_PX = PAGE_WIDTH_PX + 2 * MARGIN_PX;
+
+const VIEWER_CSS = /* CSS */ `
+.viewer { position: fixed; top: 0; left: 0; width: 100%; height: 100%; overflow: auto scroll; touch-action: pan-x pan-y; scrollbar-width: thin; scrollbar-color: #8888 transparent; }
+.viewer:focus-visible { outline-offset: -2px; }
+.viewer-extent { overflow: hidden; }
+.viewer-list { width: ${LIST_WIDTH_PX}px; padding-top: ${MARGIN_PX}px; transform-origin: 0 0; }
+.viewer-list > .page { margin: 0 ${MARGIN_PX}px ${MARGIN_PX}px; box-shadow: 0 2px 12px #0004; }`;
+
+function appendBox(parent: HTMLElement, className: string): HTMLElement {
+  return parent.appendChild(Object.assign(document.createElement('div'), { className }));
+}
+
+document.head.appendChild(document.createElement('style')).textContent = SHEET_CSS + VIEWER_CSS;
+const viewer = appendBox(document.body, 'viewer');
+/** Has the list's scaled size, since a transform does not change the scrollable area. */
+const extent = appendBox(viewer, 'viewer-extent');
+const pageList = appendBox(extent, 'viewer-list');
+let zoom = 1;
+
+function applyScale(): void {
+  const width = viewer.clientWidth * zoom;
+  const scale = width / LIST_WIDTH_PX;
+  const listHeight = MARGIN_PX + pageList.childElementCount * (PAGE_HEIGHT_PX + MARGIN_PX);
+  extent.style.width = `${width}px`;
+  extent.style.height = `${listHeight * scale}px`;
+  pageList.style.transform = `scale(${scale})`;
+}
+
+/** Keeps the content under `center` in position. */
+export function zoomBy(
+  factor: number,
+  center: Point = { x: viewer.clientWidth / 2, y: viewer.clientHeight / 2 },
+): void {
+  const { scrollLeft, scrollTop } = viewer;
+  const nextZoom = Math.min(MAX_ZOOM, Math.max(1, zoom * factor));
+  const ratio = nextZoom / zoom;
+  zoom = nextZoom;
+  applyScale();
+  viewer.scrollTo((scrollLeft + center.x) * ratio - center.x, (scrollTop + center.y) * ratio - center.y);
+}
+
+export function showPages(
+  pages: HTMLElement[],
+  content: Pick<SheetContent, 'language' | 'name' | 'title'>,
+): void {
+  document.documentElement.lang = content.language;
+  document.title = `${getDocumentTitle(content)} (A4)`;
+  viewer.tabIndex = 0;
+  viewer.setAttribute('role', 'region');
+  viewer.setAttribute('aria-label', document.title);
+  pageList.textContent = '';
+  pageList.append(...pages.map((page) => page.cloneNode(true)));
+  applyScale();
+}
+
+window.addEventListener('resize', applyScale);
+watchPinch(viewer, zoomBy);

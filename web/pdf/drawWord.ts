@@ -1,0 +1,28 @@
+import type { WordItem } from '../../src/sheet/scene';
+import { encodeText, type Pdf } from './pdfkitInternals';
+
+function encodeUtf16Hex(text: string): string {
+  const codeUnits = text.split('').map((codeUnit) => codeUnit.charCodeAt(0).toString(16).padStart(4, '0'));
+  return `<feff${codeUnits.join('')}>`;
+}
+
+/**
+ * Draws a word in the current font and colour. `/ActualText` gives readers its characters in typing order,
+ * which the glyphs of a conjunct do not. poppler needs it inside the text object, where `pdf.text` cannot put it.
+ */
+export function drawWord(pdf: Pdf, { text, x, baselineY, fontSize }: WordItem): void {
+  const { fontName, hexCodes, positions } = encodeText(pdf, text);
+  const operators = [
+    `BT /${fontName} 1 Tf ${fontSize} 0 0 ${-fontSize} ${x.toFixed(2)} ${baselineY.toFixed(2)} Tm`,
+    `/Span <</ActualText ${encodeUtf16Hex(text)}>> BDC [`,
+  ];
+  for (const [index, { xAdvance, xOffset, yOffset, advanceWidth }] of positions.entries()) {
+    const glyph = `<${hexCodes[index]}>`;
+    const kerning = advanceWidth + xOffset - xAdvance;
+    // In a TJ array a number moves the pen left. Ts raises the baseline.
+    if (xOffset !== 0) operators.push(String(-xOffset));
+    operators.push(yOffset === 0 ? glyph : `] TJ ${yOffset / 1000} Ts ${glyph} Tj 0 Ts [`);
+    if (kerning !== 0) operators.push(String(kerning));
+  }
+  pdf.addContent(`${operators.join(' ')} ] TJ EMC ET`);
+}

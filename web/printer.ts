@@ -1,0 +1,37 @@
+import type { Printer } from '../src/host';
+
+let printFrame: HTMLIFrameElement | undefined;
+
+/** Some browsers return from `print()` while the dialog is open, so the frame stays until `afterprint`. */
+async function printHtml(html: string): Promise<void> {
+  printFrame?.remove();
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html });
+  printFrame = frame;
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+
+  const frameWindow = frame.contentWindow;
+  if (!frameWindow) throw new Error('The print frame was removed before it loaded');
+  await Promise.all(Array.from(frameWindow.document.fonts, (face) => face.load()));
+  frameWindow.onafterprint = () => frame.remove();
+  frameWindow.print();
+}
+
+export const printer: Printer = {
+  async preparePdf() {
+    // A failed import is repeated, and reported, by createPdf.
+    await import('./pdf/writePdf').catch(() => undefined);
+  },
+
+  async createPdf(sheet, input) {
+    const [{ writePdf }, scene] = await Promise.all([import('./pdf/writePdf'), sheet.readScene(input)]);
+    return writePdf(scene, input.content);
+  },
+
+  async printPages(sheet, input) {
+    await printHtml(await sheet.freezeHtml(input));
+  },
+};
