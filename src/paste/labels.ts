@@ -1,0 +1,137 @@
+import { FIELD_LABELS } from '../i18n/words/fieldLabels';
+import {
+  buildPhraseIndex,
+  buildPhraseSet,
+  findNearestMeaning,
+  foldText,
+  foldWords,
+  type PhraseIndex,
+} from './phrases';
+import { PEOPLE, PERSON_DETAIL_WORDS, POSSESSIVES, type Person } from './vocabulary/people';
+import { CONJUNCTIONS, LABELS_USED_AS_VALUES } from './vocabulary/prose';
+import { FIELD_SYNONYMS, OTHER_TOPICS, type Topic } from './vocabulary/topics';
+
+export interface Label {
+  /** As typed. */
+  text: string;
+  /** `null` when the label names nobody. */
+  person: Person | null;
+  /** Several for a combined label such as "Height / Weight"; none for an unknown label. */
+  topics: Topic[];
+}
+
+type Meaning = Omit<Label, 'text'>;
+type Lookup = <Value>(index: PhraseIndex<Value>, folded: string) => Value | undefined;
+
+const TOPIC_INDEX = buildPhraseIndex<Topic>(FIELD_LABELS, FIELD_SYNONYMS, OTHER_TOPICS);
+const PERSON_INDEX = buildPhraseIndex<Person>(PEOPLE);
+const POSSESSIVE_ENDINGS = ['', ...buildPhraseSet(...Object.values(POSSESSIVES))];
+const DETAIL_WORDS = buildPhraseSet(PERSON_DETAIL_WORDS);
+const VALUE_LIKE_LABELS = buildPhraseSet(LABELS_USED_AS_VALUES);
+const CONJUNCTION = new RegExp(`[/&,+]| (?:${CONJUNCTIONS.join('|')}) `, 'i');
+
+/** Fields whose labels are read as a person and a topic, so that they follow the rules for relatives. */
+const RELATIVE_FIELD_KEYS: readonly Topic[] = [
+  'father',
+  'mother',
+  'siblings',
+  'brother',
+  'sister',
+  'maternalUncle',
+  'paternalUncle',
+  'fatherOccupation',
+  'motherOccupation',
+];
+
+const findExactMeaning: Lookup = (index, folded) => index.get(folded);
+
+export function findPerson(folded: string, lookup: Lookup = findExactMeaning): Person | undefined {
+  return POSSESSIVE_ENDINGS.filter((ending) => folded.endsWith(ending))
+    .map((ending) => lookup(PERSON_INDEX, folded.slice(0, folded.length - ending.length)))
+    .find((person) => person !== undefined);
+}
+
+function matchPersonAndTopic(personWords: string[], topicWords: string[], lookup: Lookup): Meaning | null {
+  const person = findPerson(personWords.join(''), lookup);
+  if (!person) return null;
+  const folded = topicWords.join('').replace(/of(?:te)?$/, '');
+  const topic = DETAIL_WORDS.has(folded) ? 'name' : lookup(TOPIC_INDEX, folded);
+  return topic && !RELATIVE_FIELD_KEYS.includes(topic) ? { person, topics: [topic] } : null;
+}
+
+/** Matches a topic, a person, or both in either order: "Father's name", "Name of the father". */
+function matchSingle(text: string, lookup: Lookup): Meaning | null {
+  const words = foldWords(text);
+  const topic = lookup(TOPIC_INDEX, words.join(''));
+  if (topic && !RELATIVE_FIELD_KEYS.includes(topic)) return { person: null, topics: [topic] };
+  const person = findPerson(words.join(''), lookup);
+  if (person) return { person, topics: ['name'] };
+  for (let index = 1; index < words.length; index++) {
+    const [head, tail] = [words.slice(0, index), words.slice(index)];
+    const meaning = matchPersonAndTopic(head, tail, lookup) ?? matchPersonAndTopic(tail, head, lookup);
+    if (meaning) return meaning;
+  }
+  return null;
+}
+
+export function splitCombinedLabel(text: string): string[] {
+  return text.split(CONJUNCTION).map((part) => part.trim());
+}
+
+function matchCombined(text: string, lookup: Lookup): Meaning | null {
+  if (!CONJUNCTION.test(text)) return null;
+  const parts = splitCombinedLabel(text).map((part) => matchSingle(part, lookup));
+  if (!parts.every((part) => part !== null)) return null;
+  const people = [...new Set(parts.flatMap((part) => part.person ?? []))];
+  return {
+    person: people.length > 1 ? choosePersonForGroup(people) : (people[0] ?? null),
+    topics: [...new Set(parts.flatMap((part) => part.topics))],
+  };
+}
+
+function choosePersonForGroup(people: readonly Person[]): Person {
+  return people.every((person) => person === 'sibling' || person === 'siblings')
+    ? 'siblings'
+    : 'otherRelative';
+}
+
+function matchWith(text: string, lookup: Lookup): Label | null {
+  const [beforeBracket = '', bracketed] = text.split('(');
+  const meaning =
+    matchSingle(text, lookup) ??
+    matchCombined(text, lookup) ??
+    (bracketed?.endsWith(')') ? matchWith(beforeBracket, lookup) : null);
+  return meaning && { ...meaning, text };
+}
+
+/** Returns the known label that `text` spells, or `null`. */
+export function matchLabel(text: string): Label | null {
+  return matchWith(text, findExactMeaning);
+}
+
+/** Like `matchLabel`, but allows one or two wrong letters. */
+export function matchMisspeltLabel(text: string): Label | null {
+  return matchLabel(text) ?? matchWith(text, findNearestMeaning);
+}
+
+/** Tests the first topic of `label`. */
+export function hasTopic(label: Label | null | undefined, ...topics: readonly Topic[]): boolean {
+  return topics.some((topic) => topic === label?.topics[0]);
+}
+
+export function isKnownLabel(label: Label | null | undefined): boolean {
+  return (label?.topics.length ?? 0) > 0;
+}
+
+export function isAboutRelative(label: Label | null | undefined): boolean {
+  return (label?.person ?? 'candidate') !== 'candidate';
+}
+
+export function canBeValue(label: Label): boolean {
+  return VALUE_LIKE_LABELS.has(foldText(label.text));
+}
+
+/** Whether any topic of `label` is the date or time of birth. */
+export function isBirthMoment({ topics }: Label): boolean {
+  return topics.some((topic) => topic === 'birth' || topic === 'birthDate' || topic === 'birthTime');
+}

@@ -1,0 +1,50 @@
+import { findLabels } from './findLabels';
+import type { Label } from './labels';
+import { LIST_NUMBER, type Line } from './lines';
+import { hasContent, trimCharacters } from './punctuation';
+import type { Separator } from './tokens';
+
+/** A label with the text up to the next label on its line, or text without a label. */
+export interface Segment {
+  label: Label | null;
+  separator: Separator | null;
+  /** Empty for a blank such as "-" or "____". */
+  value: string;
+  /** The label, separator and value as typed. */
+  source: string;
+  line: Line;
+  startsLine: boolean;
+}
+
+const SERIAL_NUMBER = /^[\d०-९]{1,2}[ -]{1,3}$/;
+
+function flattenCells(text: string): string {
+  return text.replace(/\t/g, ' ').trim();
+}
+
+function cleanValue(text: string): string {
+  return hasContent(text) ? trimCharacters(flattenCells(text), ' ,;').replace(/ \/$/, '') : '';
+}
+
+export function splitSegments(line: Line): Segment[] {
+  const matches = findLabels(line.text);
+  const prefix = line.text.slice(0, matches[0]?.start);
+  const hasLeadingText =
+    matches.length === 0 || hasContent(prefix.replace(LIST_NUMBER, '').replace(SERIAL_NUMBER, ''));
+  const segments = matches.map(({ label, separator, start, valueStart }, index): Segment => {
+    const end = matches[index + 1]?.start;
+    const startsLine = index === 0 && !hasLeadingText;
+    const source = flattenCells(line.text.slice(startsLine ? 0 : start, end));
+    return {
+      label,
+      separator,
+      value: cleanValue(line.text.slice(valueStart, end)),
+      source,
+      line,
+      startsLine,
+    };
+  });
+  if (!hasLeadingText) return segments;
+  const source = flattenCells(prefix);
+  return [{ label: null, separator: null, value: source, source, line, startsLine: true }, ...segments];
+}

@@ -1,0 +1,74 @@
+import { toIsoTime, type IsoTime } from '../../biodata/times';
+import { DAY_PERIOD_NAMES } from '../../i18n/words/calendar';
+import { buildPhraseIndex, buildPhraseSet, foldText, foldWords, WORD } from '../phrases';
+import { hasContent, hasDigit, trimCharacters } from '../punctuation';
+import { CLOCK_WORDS, DAY_PERIOD_SYNONYMS } from '../vocabulary/values';
+import {
+  MAX_READING_LENGTH,
+  offersAlternative,
+  removeBracketed,
+  removeRange,
+  replaceNumberWords,
+  type Reading,
+} from './reading';
+
+type Period = keyof typeof DAY_PERIOD_SYNONYMS;
+
+const PERIOD_INDEX = buildPhraseIndex<Period>(DAY_PERIOD_NAMES, DAY_PERIOD_SYNONYMS);
+const CLOCK_WORD_SET = buildPhraseSet(CLOCK_WORDS);
+const CLOCK = /\b(\d{1,2})(?: ?(?:[:.ः,-]|वा\.?|वाज[ूु]न|बजकर|बज के) ?(\d{1,2})(?::\d\d)?)?(?!\d)/;
+
+/** Spoken fractions of an hour, each with its conversion to a clock reading. */
+const FRACTIONS: readonly [RegExp, (hour: number) => string][] = [
+  [/(?:साडे|साढ़े|साढे) ?(\d{1,2})/, (hour) => `${hour}:30`],
+  [/(?:सव्वा|सवा) ?(\d{1,2})/, (hour) => `${hour}:15`],
+  [/(?:पावणे|पौने) ?(\d{1,2})/, (hour) => `${hour - 1 || 12}:45`],
+  [/दीड|डेढ़/, () => '1:30'],
+  [/अडीच|ढाई/, () => '2:30'],
+];
+
+function normalizeClock(text: string): string {
+  const spaced = text.replace(/(साडे|सव्वा|पावणे)/, '$1 ').replace(/ {2}/, ' ');
+  const withDigits = replaceNumberWords(spaced).replace(/([\d ][ap])\. ?m\b\.?/i, '$1m');
+  return FRACTIONS.reduce(
+    (result, [pattern, toClock]) => result.replace(pattern, (_, hour) => toClock(Number(hour))),
+    withDigits,
+  );
+}
+
+function applyPeriod(hour: number, minute: number, period: Period): IsoTime | null {
+  if (period === 'am') return hour <= 12 ? toIsoTime(hour % 12, minute) : null;
+  if (period === 'pm') return hour > 0 ? toIsoTime(hour < 12 ? hour + 12 : hour, minute) : null;
+  return toIsoTime(hour, minute, period);
+}
+
+/** Removes words such as "at" and "वाजता", which say nothing once the date or time is read. */
+export function removeClockWords(text: string): string {
+  const remainder = text.replace(WORD, (word) => (CLOCK_WORD_SET.has(foldText(word)) ? '' : word));
+  return hasContent(remainder) ? trimCharacters(remainder.replace(/\( ?\)/g, ''), ' .,-ः\n') : '';
+}
+
+/** Reads a time of day. Returns `null` unless a period or the 24-hour notation settles the half of the day. */
+export function readTime(typedText: string): Reading | null {
+  const text = typedText.length <= MAX_READING_LENGTH ? normalizeClock(typedText) : '';
+  const match = CLOCK.exec(text);
+  if (!match) return null;
+  const [clock, hourText = '', minuteText] = match;
+  const rest = removeRange(text, match.index, match.index + clock.length);
+  const hasAmbiguousMinute = /\d\.\d$/.test(clock);
+  if (hasAmbiguousMinute || hasDigit(removeBracketed(rest)) || offersAlternative(rest)) return null;
+
+  const [hour, minute] = [Number(hourText), Number(minuteText ?? 0)];
+  const periods = foldWords(rest).flatMap((word) => PERIOD_INDEX.get(word) ?? []);
+  const is24Hour = minuteText !== undefined && (hour > 12 || hourText.startsWith('0'));
+  const times =
+    periods.length === 0 && is24Hour
+      ? [toIsoTime(hour, minute)]
+      : periods.map((period) => applyPeriod(hour, minute, period));
+  const [value] = times;
+  if (!value || times.some((time) => time !== value)) return null;
+  return {
+    value,
+    remainder: removeClockWords(rest.replace(WORD, (word) => (PERIOD_INDEX.has(foldText(word)) ? '' : word))),
+  };
+}

@@ -1,0 +1,52 @@
+import type { Localized } from '../../i18n/language';
+
+/** Whom a label can be about. Marathi stems such as वडिलां take a `POSSESSIVES` ending. */
+export const PEOPLE = {
+  candidate: {
+    mr: 'मुला, मुली, वरा, वर, वधू, उमेदवार, उमेदवारा, उपवर, उपवधू, स्वतः',
+    hi: 'लड़के, लड़की, वर, वधू, कन्या, प्रत्याशी, उम्मीदवार, युवक, युवती, स्वयं',
+    en: 'candidate, boy, girl, bride, groom, self, mula, muli, ladke, ladki',
+  },
+  father: {
+    mr: 'वडील, वडिलां, पित्या, बाबा',
+    hi: 'पिता [जी|श्री], पापा',
+    en: 'father, dad, vadil, vadila, vadilan, pita [ji]',
+  },
+  mother: { mr: 'आई, मातोश्री, माते', hi: 'माता [जी|श्री], माँ, मम्मी', en: 'mother, mom, aai, aie, mata [ji]' },
+  siblings: {
+    mr: '[एकूण] भावंडे|भावंड|भावंडां, भाऊ बहीण|बहिणी, बहीण भाऊ',
+    hi: 'भाई बहन|बहनें|बहिन|बहनों, बहन भाई',
+    en: '[no|number] [of] sibling, brother|brothers sister, bhavande, bhavand, bhau bahin, bhai bahan|behen',
+  },
+  sibling: {
+    mr: `[मोठा|मोठे|मोठ्या|लहान|धाकटा|छोटा|सख्खा|एकूण] भाऊ|भावा|बंधू,
+      [मोठी|मोठ्या|लहान|धाकटी|छोटी|सख्खी|एकूण] बहीण|बहिणी|भगिनी`,
+    hi: '[बड़ा|बड़े|छोटा|छोटे] भाई|भाइयों|भैया, [बड़ी|छोटी] बहन|बहनें|बहनों|दीदी',
+    en: `[elder|younger|older|big|twin|married|unmarried|total] brother|sister, no|number of brother|sister,
+      [motha|mothi|lahan|bada|bade|badi|chota|choti] bhau|bhava|bahin|bahini|bhai|bahan|behen|behan`,
+  },
+  maternalUncle: { mr: 'मामा', hi: 'मामा [जी]', en: 'maternal uncle, mama [ji]' },
+  paternalUncle: {
+    mr: 'काका, चुलते, चुलता, चुलत्यां',
+    hi: 'चाचा [जी]',
+    en: 'paternal uncle, kaka, chulte, chacha',
+  },
+  otherRelative: {
+    mr: `आजोबा, आजी, आत्या, मावशी, मावसा, मामी, काकू, वहिनी, भावजय, भाऊजी, भावजी, दाजी, मेहुणे, मेहुणा, जावई, पालक,
+      पालकां, चुलत|मामे|मावस|आते भाऊ|बहीण|काका|मामा, मोठे वडील|बाबा|काका`,
+    hi: 'दादा|दादी|नाना|नानी|ताऊ|बुआ|फूफा|मौसा|मौसी|जीजा|भाभी|चाची|मामी [जी], अभिभावक',
+    en: `[maternal|paternal] grandfather|grandmother|grandparent|aunt, uncle, cousin, guardian, parent,
+      brother|sister in law, ajoba, aji, atya, mavshi`,
+  },
+} satisfies Record<string, Localized>;
+
+export type Person = keyof typeof PEOPLE;
+
+export const POSSESSIVES: Localized = {
+  mr: 'चे, चा, ची, च्या, चं',
+  hi: 'का, की, के',
+  en: 's, che, cha, chi, ka, ki, ke',
+};
+
+/** Words that add nothing to a person's label: "Father's details" means "Father". */
+export const PERSON_DETAIL_WORDS = 'माहिती, तपशील, नावे, संख्या, विवरण, जानकारी, details, info, names';

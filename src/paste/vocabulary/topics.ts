@@ -1,0 +1,178 @@
+// Patterns are described at `buildPhraseSet`. Roman-script Marathi and Hindi are listed under `en`.
+import type { FieldKey } from '../../biodata/model';
+import type { Localized } from '../../i18n/language';
+
+/** Labels of built-in fields, in addition to those in `FIELD_LABELS`. */
+export const FIELD_SYNONYMS = {
+  name: {
+    mr: '[माझे] [संपूर्ण|पूर्ण] नाव',
+    hi: '[मेरा] [पूरा|शुभ] नाम',
+    en: '[full] name, name in full, biodata of, [purna|sampurna|pura] nav|nam|naw|nanv',
+  },
+  birthDate: {
+    mr: 'जन्म|जन्माची|जन्माचा|ज तारीख|दिनांक|दि|ता, जन्मदिवस, डेट ऑफ बर्थ, बर्थ डेट',
+    hi: 'जन्म [की] तिथि|तारीख|दिनांक',
+    en: 'dob, birth|b date, birthday, born on, janm|janma|janam tarikh|dinank|tithi|date',
+  },
+  birthTime: {
+    mr: 'जन्म|जन्माची|ज वेळ|टाईम',
+    hi: 'जन्म [का] समय',
+    en: 'tob, birth time|timing, janm|janma|janam vel|samay|time',
+  },
+  birthPlace: {
+    mr: 'जन्म|जन्माचे ठिकाण|स्थळ|गाव|स्थान|भूमी',
+    hi: 'जन्म [का] स्थान|स्थल',
+    en: 'pob, birth place|city|town|location, born in, janm|janma|janam thikan|sthal|sthan|gav|gaon|place',
+  },
+  height: { mr: 'हाईट', hi: 'ऊँचाई, लंबाई, लम्बाई, हाइट', en: 'ht, hight, unchi, uchi, unchai, lambai, kad' },
+  complexion: {
+    mr: 'रंग [रूप]',
+    hi: 'वर्ण, रंगत',
+    en: '[skin] colour|color|complexion, skin [tone], varn, varna, rang',
+  },
+  bloodGroup: {
+    mr: 'रक्त|रक्ताचा|ब्लड गट|ग्रुप|गृप',
+    hi: 'रक्त|ब्लड वर्ग|ग्रुप',
+    en: 'blood [grp|gr|type], b group, bg, rakt|rakta gat|samuh',
+  },
+  religion: {
+    mr: 'धम्म, धर्म जात, जात धर्म',
+    hi: 'धम्म, धर्म जाति, जाति धर्म',
+    en: 'dharm, dharma, dharam, dhamma, religion caste',
+  },
+  maritalStatus: {
+    mr: 'वैवाहिक|विवाह स्थिती|दर्जा',
+    hi: 'वैवाहिक|विवाह स्थिति',
+    en: 'marital, marriage|martial|married status, vaivahik sthiti',
+  },
+  expectations: {
+    mr: '[जोडीदाराबद्दल|जोडीदाराकडून|जोडीदाराविषयी|जोडीदाराबाबत|जोडीदाराच्या|वधूबद्दल|वराबद्दल] अपेक्षा',
+    hi: '[जीवनसाथी] [से] अपेक्षा|अपेक्षाएँ|अपेक्षायें',
+    en: '[partner] expectation|expectations|preference|preferences, apeksha',
+  },
+  hobbies: {
+    mr: 'आवड, आवडी [निवडी]',
+    hi: 'रुचि, अभिरुचि, शौक, हॉबी',
+    en: 'hobby, interest, interests, chhand, avad, shauk, ruchi',
+  },
+  diet: { mr: '', hi: 'खानपान', en: 'food|eating habit|habits, ahar' },
+  weight: { mr: '', hi: 'वजन, भार', en: 'wt, vajan' },
+  education: {
+    mr: 'शैक्षणिक पात्रता|अर्हता|माहिती, पात्रता, पदवी, उच्च शिक्षण, एज्युकेशन',
+    hi: '[शैक्षणिक|शैक्षिक] योग्यता, शैक्षणिक|शैक्षिक विवरण, पढ़ाई, डिग्री',
+    en: `[highest|educational|education|academic|edu] qualification|qualifications, edu, academics,
+      [highest] degree|education, educational|education|academic details|background,
+      shikshan, shiksha, padhai, yogyata`,
+  },
+  occupation: {
+    mr: `[सध्याची|सध्याचा|सध्या] नोकरी|व्यवसाय|जॉब, व्यवसाय नोकरी, धंदा, काम, पद, हुद्दा, सर्व्हिस,
+      व्यावसायिक|नोकरीची माहिती, नोकरीचे|कामाचे स्वरूप|पद`,
+    hi: '[वर्तमान] नौकरी|व्यवसाय|पेशा|कार्य|पद|जॉब, पदनाम, काम, रोजगार, व्यापार, व्यावसायिक विवरण',
+    en: `[current|present] occupation|profession|job|designation|position, job title|profile|role, career,
+      work, service, business, employment, working|works|employed [as|at|in|with],
+      professional|job|work|career|occupation|employment details, nokri, nokari, naukri, naukari,
+      vyavsay, vyavasay, pesha`,
+  },
+  income: {
+    mr: '[वार्षिक|मासिक|दरमहा|एकूण] उत्पन्न|उत्पन|पगार|वेतन|मिळकत|पॅकेज|इन्कम',
+    hi: '[वार्षिक|मासिक|सालाना] आय|वेतन|आमदनी|सैलरी|तनख्वाह|कमाई',
+    en: `[annual|monthly|yearly|current|gross] income|salary|package|ctc|earnings, income|salary per month|year|annum,
+      [varshik|masik] utpanna|utpann|pagar|vetan|aay`,
+  },
+  workLocation: {
+    mr: 'नोकरीचे|नोकरी|कामाचे ठिकाण|स्थळ',
+    hi: 'कार्य|नौकरी [का] स्थान|स्थल, पदस्थापना',
+    en: 'job|work|working|office location|place|city, place of work|posting, posting, nokriche thikan',
+  },
+  nativeVillage: {
+    mr: '[मूळ] गाव, मूळ ठिकाण|रहिवासी',
+    hi: 'मूल|पैतृक निवास|निवासी|गाँव|स्थान|ग्राम, गृह नगर|ग्राम',
+    en: 'native [place|town], home town, [mul] gav|gaon, mul nivas',
+  },
+  relatives: {
+    mr: '[इतर|जवळचे] नातेवाईक|नातेसंबंध|पाहुणे, नातलग, आप्तेष्ट, सोयरे, सोयरेसंबंध, सगेसोयरे, नातेगोते',
+    hi: '[अन्य] रिश्तेदार|रिश्तेदारी|संबंधी',
+    en: '[other|close] relatives|relative|relations, natevaik, natesambandh, pahune, rishtedar',
+  },
+  motherNativePlace: { mr: 'आईचे माहेर', hi: '', en: 'ajol, nanihal' },
+  property: {
+    mr: 'शेती, घर, शेतजमीन, जमीन, [स्थावर] मालमत्ता, प्रॉपर्टी',
+    hi: 'खेती, मकान, संपत्ति, जमीन, जायदाद',
+    en: 'properties, assets, land, sheti',
+  },
+  address: {
+    mr: `[सध्याचा|घरचा|घराचा|राहण्याचा|राहता|निवासी|निवासाचा|संपर्क|संपर्काचा|संपूर्ण|पूर्ण|हल्लीचा] पत्ता,
+      पत्रव्यवहाराचा पत्ता, निवास [स्थान], [सध्या|सध्याचे|हल्ली] राहणार|वास्तव्य, हल्ली मुक्काम`,
+    hi: '[वर्तमान|निवास|स्थानीय|पूरा|संपर्क] पता, घर|निवास|पत्राचार का पता, [वर्तमान] निवास, एड्रेस',
+    en: `[current|present|residential|residence|home|postal|contact|local|full|correspondence|res] address|add|addr,
+      [current] residence, residing at, lives in, [sadhyacha|gharcha] patta`,
+  },
+  phone: {
+    mr: `[संपर्क|संपर्कासाठी] [मोबाईल|मोबा|मोब|मो|फोन|भ्रमणध्वनी|दूरध्वनी],
+      संपर्क|संपर्कासाठी|मोबाईल|मोबा|मोब|मो|फोन|भ्रमणध्वनी|दूरध्वनी नं|नंबर|क्र|क्रमांक,
+      व्हॉट्सॲप|व्हॉट्सअप|व्हाट्सएप [नं|नंबर|क्रमांक]`,
+    hi: 'संपर्क|सम्पर्क|मोबाइल|मो|फोन|दूरभाष|व्हाट्सऐप|वॉट्सऐप [नं|नंबर|नम्बर|सूत्र|संख्या|करें]',
+    en: `contact|mobile|mob|mo|phone|ph|cell|tel|telephone|whatsapp|sampark [no|nos|number|numbers|num|kramank],
+      m no, call`,
+  },
+  secondPhone: {
+    mr: 'दुसरा|पर्यायी मोबाईल|संपर्क|फोन|नंबर|क्रमांक [नं|नंबर|क्रमांक]',
+    hi: 'दूसरा|वैकल्पिक|अन्य मोबाइल|संपर्क|फोन|नंबर [नं|नंबर]',
+    en: 'second|alternate|alternative|alt|other mobile|contact|phone|no|number [no|number]',
+  },
+  permanentAddress: {
+    mr: 'कायम|कायमस्वरूपी|मूळ|गावचा|गावाकडील पत्ता',
+    hi: 'स्थाई|स्थायी|मूल पता, स्थाई|स्थायी निवास',
+    en: 'permanent add|addr, kayamcha|sthayi patta',
+  },
+  email: { mr: 'ईमेल|मेल [आयडी]', hi: 'ईमेल|मेल [आईडी]', en: 'email|mail|gmail [id|address]' },
+} satisfies Partial<Record<FieldKey, Localized>>;
+
+/** Labels without a built-in field. Listing one also stops it from being read as a misspelt built-in label. */
+export const OTHER_TOPICS = {
+  /** The date, optionally followed by the time and the place. */
+  birth: { mr: 'जन्म [तपशील|माहिती]', hi: 'जन्म [विवरण]', en: 'born, birth [details], janm, janma, janam' },
+  date: { mr: 'तारीख, दिनांक', hi: 'तिथि, तारीख, दिनांक', en: 'date, tarikh' },
+  time: { mr: 'वेळ', hi: 'समय', en: 'time, vel, samay' },
+  place: { mr: 'ठिकाण, स्थळ, स्थान', hi: 'स्थान', en: 'place, location, thikan' },
+  age: { mr: 'वय', hi: 'आयु, उम्र', en: 'age, vay, umar, umra' },
+  caste: { mr: '[पोट|उप] जात', hi: '[उप] जाति', en: '[sub] caste|cast, community, jat, jati' },
+  horoscope: {
+    mr: `[जन्म] रास|राशी|नक्षत्र|वार, नावरस|रास|राशी|राशीचे|जन्म नाव, नावरस, गण, नाडी, चरण, गोत्र, देवक,
+      कुलदैवत, कुलदेवता, पत्रिका`,
+    hi: 'राशि|जन्म [का] नाम, नक्षत्र, गोत्र, गण, मांगलिक, कुंडली',
+    en: 'rashi, ras, zodiac|sun|moon [sign], nakshatra, gotra, gan, nadi, manglik, horoscope, birth name',
+  },
+  personalDetail: {
+    mr: 'टोपण नाव, आडनाव, मातृभाषा, [अवगत] भाषा, चष्मा, बांधा, स्वभाव, व्यसन, राष्ट्रीयत्व, नोंदणी क्र|क्रमांक',
+    hi: 'उपनाम, मातृभाषा, भाषा, भाषाएँ, स्वभाव, राष्ट्रीयता, लिंग',
+    en: `nick|pet|last|middle name, surname, mother tongue, language|languages [known], gender, sex,
+      nationality, nature, body type, about [me|myself], reg|registration no`,
+  },
+  educationDetail: {
+    mr: 'शाळा, कॉलेज, महाविद्यालय, विद्यापीठ',
+    hi: 'कॉलेज, महाविद्यालय, विश्वविद्यालय',
+    en: 'school|college|university|institute [name]',
+  },
+  workDetail: {
+    mr: 'कंपनी, कार्यालय, ऑफिस, विभाग, अनुभव, कंपनीचे नाव, कंपनीचा|कार्यालयाचा|ऑफिसचा|नोकरीचा पत्ता',
+    hi: 'कंपनी, कार्यालय, ऑफिस, विभाग, अनुभव, संस्थान, कंपनी|कार्यालय का नाम|पता',
+    en: 'company|employer|organisation|organization|office [name|address], department, [work] experience',
+  },
+  familyDetail: {
+    mr: 'मामकुळ, मामेकुळ, माहेर, कौटुंबिक|कुटुंबाचे उत्पन्न',
+    hi: 'पारिवारिक आय',
+    en: 'family type|income|status|values|members',
+  },
+  contactDetail: { mr: '', hi: '', en: 'instagram|facebook|linkedin [id], website, landline' },
+  addressPart: {
+    mr: 'मु [पो|पोस्ट], मुक्काम [पोस्ट], पो, पोस्ट, ता [जि], तालुका, जि, जिल्हा, रा, पिन [कोड], राज्य, शहर, घर|प्लॉट|फ्लॅट नं|क्र',
+    hi: 'ग्राम [पोस्ट], पोस्ट, तह, तहसील, जिला, थाना, पिन [कोड], राज्य, शहर, मकान|वार्ड नं|नंबर',
+    en: `at [post|po], post, po, ap, mu po|post, village, tal, tq, ta, taluka, tehsil, dist, district, jilha, city,
+      state, pin [code], landmark, near, flat|plot|house|room|ward [no]`,
+  },
+  /** A URL scheme, or a frequent value that is one letter away from a label. */
+  notLabel: { mr: 'शिक्षक, शिक्षिका', hi: 'शिक्षक, शिक्षिका, शिक्षित', en: 'contract, worker, http, https' },
+} satisfies Record<string, Localized>;
+
+export type Topic = FieldKey | keyof typeof OTHER_TOPICS;
