@@ -6,7 +6,7 @@ import { drawLotus, drawLotusRosette } from './motifs/lotus';
 import { drawPanchsheelStripes } from './motifs/panchsheel';
 import { repeatAround } from './motifs/repeat';
 import { drawFlourish, drawLeaflets } from './motifs/scroll';
-import { getLineColors, type MotifColors } from './motifs/style';
+import { getLineColors, getSolidColors } from './motifs/style';
 import {
   drawCircle,
   fillPath,
@@ -40,10 +40,6 @@ function createBullet(draw: (context: DrawContext) => Markup): Ornament {
 /** A rule that narrows from `startX` to a point at the divider's right end. */
 function drawTaperedRule(startX: number, color: string): string {
   return fillPath(formatPath`M${startX} 0l1.5-.3L29.8-.04V.04L${startX + 1.5} .3Z`, color);
-}
-
-function getSolidColors({ primary, primaryLight, paper }: DrawContext): MotifColors {
-  return { fill: primary, detail: primaryLight, outline: paper };
 }
 
 export const ORNAMENTS = {

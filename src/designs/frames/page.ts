@@ -1,8 +1,20 @@
 import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM, type Frame, type Insets } from '../frame';
 import { renderMarkup, type DrawContext } from '../motifs/context';
 import { formatPath } from '../motifs/geometry';
-import { drawBeadRow } from '../motifs/repeat';
-import { fillPath, mirrorX, mirrorY, placeAt, strokePath, type BeadStyle, type Markup } from '../motifs/svg';
+import { drawLotusPetal } from '../motifs/lotus';
+import { drawBeadRow, repeatAlong } from '../motifs/repeat';
+import type { MotifStyle } from '../motifs/style';
+import {
+  drawRect,
+  fillPath,
+  mirrorX,
+  mirrorY,
+  placeAt,
+  strokePath,
+  type BeadStyle,
+  type Markup,
+  type Paint,
+} from '../motifs/svg';
 
 export const CENTRE_X = PAGE_WIDTH_MM / 2;
 export const CENTRE_Y = PAGE_HEIGHT_MM / 2;
@@ -92,4 +104,45 @@ export function drawBeadRule(
   { inset, ...style }: BeadStyle & { inset: number },
 ): Markup {
   return repeatOnSides(context, inset, (length) => drawBeadRow({ end: length, ...style }));
+}
+
+/** Draws each side of the rectangle at `inset`, stopping `gap` mm short of the corners. */
+export function drawOpenRule(
+  context: DrawContext,
+  { inset, gap, color, width }: { inset: number; gap: number; color: string; width: number },
+): Markup {
+  return repeatOnSides(context, inset, (length) =>
+    strokePath(formatPath`M${gap} 0H${length - gap}`, color, width),
+  );
+}
+
+/** A moulding of lotus petals round the page that point inwards from `inset`. */
+export function drawPetalRule(
+  context: DrawContext,
+  { inset, ...style }: MotifStyle & { inset: number },
+): Markup {
+  const petal = placeAt({ scaleY: -1 }, drawLotusPetal(context, style));
+  const margin = style.size * 0.5;
+  return repeatOnSides(context, inset, (length) =>
+    repeatAlong(context, { start: margin, end: length - margin, spacing: style.size * 1.12 }, petal),
+  );
+}
+
+/** A horizontal bar from `top` to `bottom` that stops `inset` mm short of both sides of the page. */
+export function drawBar({
+  inset = 0,
+  top,
+  bottom,
+  ...paint
+}: Paint & { inset?: number; top: number; bottom: number }): string {
+  return drawRect({ x: inset, y: top, width: PAGE_WIDTH_MM - 2 * inset, height: bottom - top, ...paint });
+}
+
+/** Repeats `motif` across the page at height `y`, stopping `inset` mm short of both sides. */
+export function repeatAcross(
+  context: DrawContext,
+  { inset = 0, y, spacing }: { inset?: number; y: number; spacing: number },
+  motif: Markup,
+): Markup {
+  return placeAt({ y }, repeatAlong(context, { start: inset, end: PAGE_WIDTH_MM - inset, spacing }, motif));
 }

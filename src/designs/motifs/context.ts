@@ -42,7 +42,7 @@ export function defineFoil({ defineGradient, accent, accentLight }: DrawContext)
 /** Runs `draw` with a new context and returns its markup, preceded by the definitions that it made. */
 export function renderMarkup(palette: Palette, draw: (context: DrawContext) => Markup): string {
   const definitions: string[] = [];
-  const symbolIds = new Map<string, string>();
+  const referencesBySource = new Map<string, string>();
 
   function addDefinition(tagName: string, children: Markup, attributes = {}): string {
     const id = `d${definitions.length}`;
@@ -59,9 +59,11 @@ export function renderMarkup(palette: Palette, draw: (context: DrawContext) => M
     secondaryLight: mixColors(palette.secondary, palette.paper, 0.6),
     defineSymbol(markup) {
       const source = joinMarkup(markup);
-      const id = symbolIds.get(source) ?? addDefinition('g', source);
-      symbolIds.set(source, id);
-      return createElement('use', { href: `#${id}` });
+      const reference =
+        referencesBySource.get(source) ?? createElement('use', { href: `#${addDefinition('g', source)}` });
+      // A reference maps to itself, so defining a symbol again adds no nesting.
+      referencesBySource.set(source, reference).set(reference, reference);
+      return reference;
     },
     defineGradient(colors, direction) {
       const stops = colors.map((color, index) =>

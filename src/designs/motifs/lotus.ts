@@ -1,7 +1,7 @@
 import type { DrawContext } from './context';
 import { drawBeadRing, repeatAround } from './repeat';
 import { defineMotif, type MotifStyle } from './style';
-import { applyPaint, drawCircle, drawPath, mirrorX, placeAt, strokePath } from './svg';
+import { drawCircle, drawPath, fillPath, mirrorX, placeAt, strokePath, type Markup } from './svg';
 
 const PETALS = {
   centre: 'M0 0C-22-14-29-48-14-74C-9-83-3-90 0-100C3-90 9-83 14-74C29-48 22-14 0 0Z',
@@ -12,22 +12,18 @@ const PETALS = {
 };
 
 /** A petal with a smaller copy of itself in the `detail` colour. */
-function drawPetal({ defineSymbol }: DrawContext, shape: keyof typeof PETALS, detail: string): string {
-  const petal = defineSymbol(drawPath(PETALS[shape]));
-  return defineSymbol([
-    applyPaint({ stroke: 'none' }, [petal, placeAt({ scale: 0.76 }, applyPaint({ fill: detail }, petal))]),
-    applyPaint({ fill: 'none' }, petal),
-  ]);
+function drawPetal(shape: keyof typeof PETALS, detail: string): Markup {
+  return [drawPath(PETALS[shape]), placeAt({ y: -2, scale: 0.74 }, fillPath(PETALS[shape], detail))];
 }
 
 /** A lotus in side view, 1.8 times as wide as high, with its base at the origin. */
 export function drawLotus(context: DrawContext, style: MotifStyle): string {
-  const centrePetal = drawPetal(context, 'centre', style.detail);
+  const centrePetal = drawPetal('centre', style.detail);
   const rightHalf = context.defineSymbol([
     [17, 45].map((rotation) => placeAt({ rotation, scale: 0.98 }, centrePetal)),
-    drawPetal(context, 'lower', style.detail),
-    drawPetal(context, 'middle', style.detail),
-    drawPetal(context, 'upper', style.detail),
+    drawPetal('lower', style.detail),
+    drawPetal('middle', style.detail),
+    drawPetal('upper', style.detail),
   ]);
   const veinColor = style.fill === style.detail ? style.outline : style.fill;
   return defineMotif(context, style, [mirrorX(rightHalf), centrePetal, strokePath('M0-12V-50', veinColor)]);
@@ -52,7 +48,7 @@ export function drawLotusPetal(context: DrawContext, style: MotifStyle): string 
 
 /** A lotus seen from above, with three rings of petals round a seed pod. */
 export function drawLotusRosette(context: DrawContext, style: MotifStyle): string {
-  const ring = context.defineSymbol(repeatAround(context, 8, drawPetal(context, 'radial', style.detail)));
+  const ring = context.defineSymbol(repeatAround(context, 8, drawPetal('radial', style.detail)));
   return defineMotif(context, style, [
     placeAt({ rotation: 22.5 }, ring),
     ring,

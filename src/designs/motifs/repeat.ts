@@ -2,7 +2,7 @@ import type { DrawContext } from './context';
 import { formatPath, traceCircle } from './geometry';
 import { drawBeads, mapRange, placeAt, type BeadStyle, type Markup, type Placement } from './svg';
 
-/** An interval of the x axis. `spacing` is adjusted so that a whole number of repeats fills it. */
+/** An interval of one axis. `spacing` is adjusted so that a whole number of repeats fills it. */
 export interface Span {
   start?: number;
   end: number;
@@ -65,4 +65,13 @@ export function drawBeadRing(options: {
 }): string {
   const { radius, count, color, diameter } = options;
   return drawBeads(traceCircle(radius), { color, diameter, spacing: (2 * Math.PI * radius) / count });
+}
+
+/** Like `repeatAlong`, but down the y axis. The copies stay upright. */
+export function repeatDown(context: DrawContext, span: Span, motif: Markup): Markup {
+  const { start, count, step } = divideSpan(span);
+  return placeAt(
+    { y: start + step / 2 },
+    repeatSymbol(context, count, (index) => ({ y: index * step }), motif),
+  );
 }

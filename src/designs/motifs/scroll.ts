@@ -1,6 +1,6 @@
 import type { DrawContext } from './context';
 import { parsePoints, sampleSpiral, traceTaperedStroke, type Spiral } from './geometry';
-import { drawCircle, fillPath, placeAt, type Markup, type Placement } from './svg';
+import { drawCircle, fillPath, placeAt, strokePath, type Markup, type Placement } from './svg';
 
 interface StrokeStyle {
   color: string;
@@ -66,4 +66,20 @@ export function drawFlourish(context: DrawContext, color: string): string {
     ]),
     drawCircle({ x: 43.4, radius: 0.4, fill: color }),
   ]);
+}
+
+export const LOTUS_SCROLL_WIDTH = 30;
+
+/** One wave of a running vine, 11 mm high, that curls round `flower` (about 3 mm in radius) twice. */
+export function drawLotusScrollTile(context: DrawContext, color: string, flower: Markup): Markup {
+  const halfWave = context.defineSymbol([
+    strokePath('M0 0C3-6.4 12-6.4 15 0M10-4.5C14-2 12.4 4 7.6 3.8', color, 0.45),
+    drawLeaflets(context, color, [
+      { x: 12, y: -3.5, rotation: -8, scale: 1.05 },
+      { x: 14.2, y: -1.4, rotation: -14, scale: 0.8 },
+      { x: 8, y: 3.8, rotation: 182, scale: 0.9 },
+    ]),
+    placeAt({ x: 7.6, y: -0.5 }, flower),
+  ]);
+  return [placeAt({ x: -LOTUS_SCROLL_WIDTH / 2 }, halfWave), placeAt({ scaleY: -1 }, halfWave)];
 }

@@ -1,4 +1,4 @@
-import type { DrawContext } from './context';
+import { mixColors, type DrawContext } from './context';
 import { applyPaint, placeAt, type Markup } from './svg';
 
 export interface MotifColors {
@@ -37,4 +37,17 @@ export function getGoldColors({ accent, accentLight, primary }: DrawContext): Mo
 
 export function getPetalColors({ secondary, secondaryLight, paper }: DrawContext): MotifColors {
   return { fill: secondary, detail: secondaryLight, outline: paper };
+}
+
+/** Pale petals with deep outlines, which are legible on `primary`, `accent` and `paper`. */
+export function getBloomColors({ secondary, paper, primary }: DrawContext): MotifColors {
+  return {
+    fill: mixColors(secondary, paper, 0.25),
+    detail: mixColors(secondary, paper, 0.85),
+    outline: primary,
+  };
+}
+
+export function getSolidColors({ primary, primaryLight, paper }: DrawContext): MotifColors {
+  return { fill: primary, detail: primaryLight, outline: paper };
 }

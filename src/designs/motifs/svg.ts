@@ -26,6 +26,8 @@ export interface Box {
 
 type Attributes = Record<string, string | number | undefined>;
 
+const UNTRANSFORMED_ELEMENT = /^<(?![^>]* transform=)[^>]*\/>$/;
+
 export function formatNumber(value: number, decimalCount = 2): string {
   return String(Number(value.toFixed(decimalCount)));
 }
@@ -108,9 +110,13 @@ export function placeAt(placement: Placement, children: Markup): string {
   if (rotation !== 0) steps.push(`rotate(${formatNumber(rotation)})`);
   if (scaleX !== 1 || scaleY !== 1)
     steps.push(`scale(${formatNumber(scaleX, 4)} ${formatNumber(scaleY, 4)})`);
-  return steps.length === 0
-    ? joinMarkup(children)
-    : createElement('g', { transform: steps.join(' ') }, children);
+  const source = joinMarkup(children);
+  if (steps.length === 0) return source;
+  const transform = steps.join(' ');
+  // Renderers clone every node under a <use>, so a lone element takes the transform without a group.
+  return UNTRANSFORMED_ELEMENT.test(source)
+    ? source.replace('/>', ` transform="${transform}"/>`)
+    : createElement('g', { transform }, source);
 }
 
 /** Returns `children` and their reflection in the vertical line `x = axisX`. */

@@ -1,23 +1,11 @@
-import type { DrawContext } from '../../motifs/context';
-import { formatPath } from '../../motifs/geometry';
 import { drawBodhiLeaf } from '../../motifs/leaf';
 import { drawLotus, drawLotusBud } from '../../motifs/lotus';
 import { drawBeadRing } from '../../motifs/repeat';
 import { drawFlourish, drawStem } from '../../motifs/scroll';
 import { getLineColors } from '../../motifs/style';
-import { drawCircle, mapRange, mirrorDiagonal, placeAt, strokePath, type Markup } from '../../motifs/svg';
+import { drawCircle, mapRange, mirrorDiagonal, placeAt, strokePath } from '../../motifs/svg';
 import { drawWheel } from '../../motifs/wheel';
-import { createFrame, createInsets, drawRule, repeatInCorners, repeatOnSides } from '../page';
-
-/** Draws each side of the rectangle at `inset`, stopping `gap` mm short of the corners. */
-function drawOpenRule(
-  context: DrawContext,
-  { inset, gap, color, width }: { inset: number; gap: number; color: string; width: number },
-): Markup {
-  return repeatOnSides(context, inset, (length) =>
-    strokePath(formatPath`M${gap} 0H${length - gap}`, color, width),
-  );
-}
+import { createFrame, createInsets, drawOpenRule, drawRule, repeatInCorners } from '../page';
 
 /** Low ink: a fine rule that turns into sprigs of line-drawn Bodhi leaves at the corners. */
 export const leafCorners = createFrame(createInsets({ sides: 20 }), (context) => {

@@ -1,0 +1,34 @@
+import type { DrawContext } from './context';
+import { drawBeadRing, repeatAround } from './repeat';
+import { defineMotif, type MotifStyle } from './style';
+import { drawCircle, drawPath, placeAt } from './svg';
+
+/** Concentric rings of petals and pearls round a lotus, centred on the origin. */
+export function drawMandala(context: DrawContext, style: MotifStyle): string {
+  const { fill, detail, outline } = style;
+  const petalRing = context.defineSymbol(
+    repeatAround(context, 24, [
+      drawPath('M-10-75C-13-88-4-91 0-99C4-91 13-88 10-75Z'),
+      drawPath('M-5-76C-7-84-2-86 0-91C2-86 7-84 5-76Z', { fill: detail }),
+    ]),
+  );
+  const lotusRing = context.defineSymbol(
+    repeatAround(context, 12, [
+      drawPath('M-7-30C-19-46-6-55 0-65C6-55 19-46 7-30Z'),
+      drawPath('M0-35C-9-45-3-50 0-56C3-50 9-45 0-35Z', { fill: detail }),
+    ]),
+  );
+  return defineMotif(context, style, [
+    placeAt({ rotation: 7.5 }, drawBeadRing({ radius: 95, count: 24, color: detail, diameter: 4 })),
+    petalRing,
+    drawCircle({ radius: 76, fill: detail }),
+    drawBeadRing({ radius: 71.5, count: 72, color: fill, diameter: 3.4 }),
+    drawCircle({ radius: 67, fill: outline }),
+    placeAt({ rotation: 15 }, lotusRing),
+    lotusRing,
+    drawCircle({ radius: 34, fill: detail }),
+    drawCircle({ radius: 30, fill: outline }),
+    repeatAround(context, 12, drawPath('M0-6C-8-18-4-24 0-29C4-24 8-18 0-6Z')),
+    drawCircle({ radius: 9, fill: detail }),
+  ]);
+}
