@@ -1,6 +1,22 @@
 import type { Frame } from '../frame';
-import { edgeBars, solidMount } from './modern/slim';
-import { leafCorners, lotusCorners, wheelCorners } from './simple/corners';
+import { botanicalCorners } from './modern/botanicalCorners';
+import { croppedMandalas, croppedWheel, mandalaPanel } from './modern/cropped';
+import { decoFans } from './modern/decoFans';
+import { lotusBloom } from './modern/lotusBloom';
+import {
+  cornerBrackets,
+  decoSteps,
+  edgeBars,
+  foilMount,
+  panchsheelRibbon,
+  petalTiles,
+  solidMount,
+} from './modern/slim';
+import { ribbonCorners, softWaves } from './modern/sweeps';
+import { knotCorners, leafCorners, lotusCorners, scrollCorners, wheelCorners } from './simple/corners';
+import { lotusStems } from './simple/lotusStems';
+import { deekshabhoomiLine, stupaLine } from './simple/monumentLines';
+import { archLine, beadedRule, buttiBand, panchsheelRule, petalLace } from './simple/rules';
 import { ajantaCeiling, ajantaGeese } from './traditional/ajanta';
 import { chaityaArch, cuspedArch } from './traditional/arches';
 import { bodhiCanopy } from './traditional/bodhiCanopy';
@@ -61,12 +77,58 @@ export const FRAMES = {
   lotusCorners,
   /** Low ink: thick and thin rules that end in buds beside a 24-spoke wheel in each corner. */
   wheelCorners,
+  /** Low ink: twin hairlines tied with an endless knot in each corner. */
+  knotCorners,
+  /** Low ink: long filigree scrolls that grow from a small rosette in each corner, with open sides. */
+  scrollCorners,
+  /** Low ink: line-drawn lotuses, buds and leaves on long stems in the lower right corner of a single rule. */
+  lotusStems,
+  /** Low ink: Deekshabhoomi and Bodhi trees drawn in line at the foot of a fine double rule. */
+  deekshabhoomiLine,
+  /** Low ink: the Sanchi stupa drawn in line between two scrolls, at the foot of a round-cornered rule. */
+  stupaLine,
+  /** Low ink: a string of beads between two notched hairlines, with a small flower in each notch. */
+  beadedRule,
+  /** Low ink: a lace edging of line-drawn lotus petals and dots all round the page. */
+  petalLace,
+  /** Low ink: a double-line ogee arch with a lotus bud at its point and scrolls in its shoulders. */
+  archLine,
+  /** A plain double rule with a wheel and two short Panchsheel ribbons set into its top. */
+  panchsheelRule,
+  /** A pale band sprinkled with small deep flowers, like a woven shawl's edge. */
+  buttiBand,
 
   // Modern
+  /** Sprays of large Bodhi leaves and gold sprigs on a pale wash, in two opposite corners of a gold hairline. */
+  botanicalCorners,
+  /** A large gold 24-spoke wheel rising out of a deep slanted head band, with a slim wedge at the foot. */
+  croppedWheel,
+  /** A deep panel down the left edge filled with large half mandalas in gold. */
+  mandalaPanel,
+  /** Large mandalas cropped by two opposite corners of the paper, with pale ones behind them. */
+  croppedMandalas,
+  /** Overlapping Art Deco lotus fans in deep colour and gold line, across the head and foot. */
+  decoFans,
+  /** Large soft lotuses in overlapping tints that rise from the foot of the page, under a pale wash at the head. */
+  lotusBloom,
   /** Slim: deep bars with a fine gold lattice across the head and foot, and open sides. */
   edgeBars,
   /** Slim: a solid deep mount to the paper's edge, with notched corners and a gold keyline. */
   solidMount,
+  /** Slim: bold deep brackets with slanted ends in two corners, answered by gold hairlines in the others. */
+  cornerBrackets,
+  /** Slim: a strip of geometric petal tiles in four colours down each side. */
+  petalTiles,
+  /** Slim: a Panchsheel ribbon hanging from a deep bar at the head, and a plain bar at the foot. */
+  panchsheelRibbon,
+  /** Slim: Art Deco rules in deep colour and gold that step and interlock at the corners. */
+  decoSteps,
+  /** Slim: a gold foil mount to the paper's edge, engraved with a lattice, round a soft-cornered page. */
+  foilMount,
+  /** Layered waves in deep, middle and pale colour with gold threads, across the head and foot. */
+  softWaves,
+  /** Curling satin ribbons in deep colour and gold that sweep round two opposite corners. */
+  ribbonCorners,
 } satisfies Record<string, Frame>;
 
 export type FrameId = keyof typeof FRAMES;

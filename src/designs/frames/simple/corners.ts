@@ -1,11 +1,21 @@
+import { traceDiamond } from '../../motifs/geometry';
+import { drawEndlessKnot } from '../../motifs/knot';
 import { drawBodhiLeaf } from '../../motifs/leaf';
-import { drawLotus, drawLotusBud } from '../../motifs/lotus';
-import { drawBeadRing } from '../../motifs/repeat';
+import { drawLotus, drawLotusBud, drawLotusRosette } from '../../motifs/lotus';
+import { drawBeadRing, drawBeadRow } from '../../motifs/repeat';
 import { drawFlourish, drawStem } from '../../motifs/scroll';
 import { getLineColors } from '../../motifs/style';
-import { drawCircle, mapRange, mirrorDiagonal, placeAt, strokePath } from '../../motifs/svg';
+import {
+  drawCircle,
+  drawPath,
+  fillPath,
+  mapRange,
+  mirrorDiagonal,
+  placeAt,
+  strokePath,
+} from '../../motifs/svg';
 import { drawWheel } from '../../motifs/wheel';
-import { createFrame, createInsets, drawOpenRule, drawRule, repeatInCorners } from '../page';
+import { createFrame, createInsets, drawOpenRule, drawRule, repeatInCorners, repeatOnSides } from '../page';
 
 /** Low ink: a fine rule that turns into sprigs of line-drawn Bodhi leaves at the corners. */
 export const leafCorners = createFrame(createInsets({ sides: 20 }), (context) => {
@@ -59,6 +69,39 @@ export const wheelCorners = createFrame(createInsets({ sides: 19 }), (context) =
       drawWheel(context, { radius: 5.2, color: primary }),
       drawBeadRing({ radius: 6.4, count: 24, color: accent, diameter: 0.65 }),
       mirrorDiagonal(placeAt({ x: 13, rotation: -90 }, bud)),
+    ]),
+  ];
+});
+
+/** Low ink: twin hairlines tied with an endless knot in each corner. */
+export const knotCorners = createFrame(createInsets({ sides: 19 }), (context) => {
+  const { primary, accent, paper } = context;
+  return [
+    [11.4, 12.6].map((inset) =>
+      drawOpenRule(context, { inset, gap: 23 - inset, color: primary, width: 0.25 }),
+    ),
+    repeatOnSides(context, 12, (length) =>
+      [11, length / 2, length - 11].map((x) =>
+        placeAt({ x }, [
+          drawPath(traceDiamond(2.4, 1.6), { fill: paper, stroke: primary, strokeWidth: 0.25 }),
+          fillPath(traceDiamond(1.2, 0.8), accent),
+        ]),
+      ),
+    ),
+    repeatInCorners(context, 12, drawEndlessKnot(context, { size: 7, color: primary })),
+  ];
+});
+
+/** Low ink: long filigree scrolls that grow from a small rosette in each corner, with open sides. */
+export const scrollCorners = createFrame(createInsets({ sides: 20.5 }), (context) => {
+  const { primary, accent } = context;
+  return [
+    repeatOnSides(context, 11.8, (length) =>
+      drawBeadRow({ start: 61, end: length - 61, spacing: 2.4, color: accent, diameter: 0.6 }),
+    ),
+    repeatInCorners(context, 11.8, [
+      mirrorDiagonal(placeAt({ x: 3.6, scaleX: 1.27, scaleY: -1.27 }, drawFlourish(context, primary))),
+      drawLotusRosette(context, { size: 5, ...getLineColors(context), detail: context.accentLight }),
     ]),
   ];
 });

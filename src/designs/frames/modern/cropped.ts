@@ -1,0 +1,74 @@
+import { PAGE_HEIGHT_MM } from '../../frame';
+import { defineFoil } from '../../motifs/context';
+import { drawLotusRosette } from '../../motifs/lotus';
+import { drawMandala } from '../../motifs/mandala';
+import { drawBeadRing, repeatDown } from '../../motifs/repeat';
+import { drawCircle, drawRect, fillPath, mapRange, placeAt, strokePath } from '../../motifs/svg';
+import { drawWheel } from '../../motifs/wheel';
+import { createFrame, createInsets, repeatOpposite } from '../page';
+
+/** A large gold 24-spoke wheel rising out of a deep slanted head band, with a slim wedge at the foot. */
+export const croppedWheel = createFrame(createInsets({ sides: 16, top: 35, bottom: 18 }), (context) => {
+  const { primary, primaryDark, primaryLight, accent } = context;
+  const headBand = 'M0 0H210V30L0 19Z';
+  return [
+    fillPath('M0 0H210V31.6L0 23Z', defineFoil(context)),
+    fillPath(headBand, context.defineGradient([primaryDark, primary], 'horizontal')),
+    context.clipToPath(
+      headBand,
+      placeAt({ x: 172, y: 24 }, [
+        mapRange(9, (index) =>
+          drawCircle({ radius: 42 + index * (4 + index * 1.3), stroke: primaryLight, strokeWidth: 0.35 }),
+        ),
+        drawBeadRing({ radius: 37, count: 96, color: accent, diameter: 1 }),
+        drawWheel(context, { radius: 34, color: accent }),
+      ]),
+    ),
+    fillPath('M0 282.6L210 288V297H0Z', defineFoil(context)),
+    fillPath('M0 284L210 291V297H0Z', primary),
+  ];
+});
+
+/** A deep panel down the left edge filled with large half mandalas in gold. */
+export const mandalaPanel = createFrame({ top: 15, right: 14, bottom: 15, left: 31 }, (context) => {
+  const { primary, accent, accentLight } = context;
+  const panel = 'M0 0H24V297H0Z';
+  const large = drawMandala(context, { size: 22.5, fill: accent, detail: accentLight, outline: primary });
+  const small = drawLotusRosette(context, {
+    size: 14,
+    lineWidth: 0.25,
+    fill: primary,
+    detail: context.primaryLight,
+    outline: accent,
+  });
+  const spacing = PAGE_HEIGHT_MM / 5;
+  return [
+    fillPath(panel, primary),
+    context.clipToPath(panel, [
+      repeatDown(context, { end: PAGE_HEIGHT_MM, spacing }, large),
+      placeAt(
+        { x: 24 },
+        repeatDown(context, { start: -spacing / 2, end: PAGE_HEIGHT_MM + spacing / 2, spacing }, small),
+      ),
+    ]),
+    drawRect({ x: 23.8, y: 0, width: 1.4, height: PAGE_HEIGHT_MM, fill: defineFoil(context) }),
+    strokePath('M25 7H203V290H25', accent, 0.3),
+  ];
+});
+
+/** Large mandalas cropped by two opposite corners of the paper, with pale ones behind them. */
+export const croppedMandalas = createFrame(createInsets({ sides: 22, top: 26 }), (context) => {
+  const { primary, accent, accentLight, tint, paper } = context;
+  const pale = drawMandala(context, { size: 21, fill: accentLight, detail: tint, outline: paper });
+  return repeatOpposite(context, [
+    strokePath('M78 8H202V215', accent, 0.35),
+    [
+      { x: 53, y: -1 },
+      { x: -3, y: 58 },
+    ].map((placement) => placeAt(placement, pale)),
+    placeAt(
+      { x: -4, y: -3 },
+      drawMandala(context, { size: 36, lineWidth: 0.3, fill: primary, detail: accent, outline: paper }),
+    ),
+  ]);
+});
