@@ -23,7 +23,7 @@ const GROUND_RADIUS = 380;
 const BLEED = 8;
 
 const DARK_GOLD = '#8f6218';
-const RIM_GOLD = '#ad7c22';
+const RIM_GOLD = '#a3731d';
 const LIGHT_GOLD = '#efcf7e';
 
 export const GILDED_STYLE: MedallionStyle = {

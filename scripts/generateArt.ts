@@ -77,17 +77,17 @@ async function writeSamplePortrait(): Promise<void> {
 
 async function writeBrandImages(): Promise<void> {
   // The safe zone is a circle: 80% of the width for a maskable web icon, 61% for an Android adaptive icon.
-  const icon = drawMark({ scale: 0.78, background: 'square' });
+  const icon = drawMark({ scale: 0.68, background: 'square' });
   const images = {
     'assets/generated/icon.png': rasterizeSvg(icon, 1024).removeAlpha().png(),
-    'assets/generated/adaptive-icon.png': rasterizeSvg(drawMark({ scale: 0.56 }), 1024).png(),
+    'assets/generated/adaptive-icon.png': rasterizeSvg(drawMark({ scale: 0.51 }), 1024).png(),
     'assets/generated/splash-icon.png': rasterizeSvg(drawMark({ scale: 0.9 }), 512).png(),
     'assets/generated/mark.png': rasterizeSvg(drawMark({ scale: 1 }), 128).png(),
     'assets/generated/empty-state.png': rasterizeSvg(drawEmptyState(), 600).png({ palette: true, effort: 3 }),
     'web/public/generated/icon-192.png': rasterizeSvg(icon, 192).png(),
     'web/public/generated/icon-512.png': rasterizeSvg(icon, 512).png(),
     'web/public/generated/favicon.png': rasterizeSvg(
-      drawMark({ scale: 0.92, background: 'rounded' }),
+      drawMark({ scale: 0.86, background: 'rounded' }),
       64,
     ).png(),
   };

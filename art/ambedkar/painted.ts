@@ -14,8 +14,8 @@ import { drawBodhiBranches } from '../motifs/bodhiBranches';
 import { drawEyes, drawSpectacles } from './eyes';
 import * as shapes from './shapes';
 
-const SKIN = '#e0aa7d';
-const SKIN_SHADOW = '#783e22';
+const SKIN = '#e8b688';
+const SKIN_SHADOW = '#824523';
 const SKIN_DEEP_SHADOW = '#4a2212';
 const SKIN_HIGHLIGHT = '#fbdcba';
 const SKIN_BLUSH = '#d4795a';
@@ -77,7 +77,7 @@ const DEEP_SHADOWS: Washes = {
   nostril: { outline: shapes.NOSTRIL, opacity: 1, blur: 1 },
 };
 const BLUSHES: Washes = {
-  cheek: { outline: '160,236 220,246 236,266 204,310 166,296', opacity: 0.3, blur: 16 },
+  cheek: { outline: '160,236 220,246 236,266 204,310 166,296', opacity: 0.22, blur: 16 },
   nose: { outline: '266,250 312,240 316,270 270,272', opacity: 0.25, blur: 6 },
 };
 const HIGHLIGHTS: Washes = {
@@ -110,6 +110,7 @@ const HAIRLINE_WISPS = [
   '258,54 236,52 210,57',
 ];
 const HAIR_SHEEN = '130,70 200,32 262,30 280,48 215,48 160,76 135,130 110,130';
+const EAR_JUNCTION = '101,210 109,242 110,284';
 const LIP_HIGHLIGHT = '260,325 280,328 298,327';
 const KNOT_SHADOW = '182,481 198,485 214,481';
 const COAT_PAINT = createLinearGradient(
@@ -205,12 +206,13 @@ function drawHair(): Markup {
 }
 
 function drawEar(): Markup {
-  return clipToShape(
+  const ear = clipToShape(
     shapes.EAR,
-    fillShape(shapes.EAR, '#d59b70'),
+    fillShape(shapes.EAR, '#dca578'),
     drawWashes(EAR_SHADOWS, SKIN_SHADOW),
     strokeTapered(shapes.EAR_INNER_RIDGE, SKIN_HIGHLIGHT, 7, { opacity: 0.55, blur: 2 }),
   );
+  return stackLayers(ear, strokeTapered(EAR_JUNCTION, '#d59e71', 13, { blur: 3 }));
 }
 
 export function drawPaintedAmbedkar(): Markup {
@@ -224,7 +226,7 @@ export function drawPaintedAmbedkar(): Markup {
       drawShirtAndTie(),
       drawHair(),
       drawEar(),
-      drawEyes({ line: LINE_COLOR, sclera: '#dcc8b4', iris: '#33190f' }),
+      drawEyes({ line: LINE_COLOR, sclera: '#d3bba4', iris: '#33190f' }),
       drawSpectacles('#24160c'),
     ),
   );

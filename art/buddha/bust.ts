@@ -14,7 +14,7 @@ function renderTorso(): Promise<Markup> {
     createDome(0, 330, 170, 90, 20),
     createDome(-236, 320, 34, 44, 10),
     mirrorForms(createRidge(COLLARBONE, 3.6, 9)),
-    ...NECK_LINES.map((line) => createFold(line, -1.8, 2, 6)),
+    ...NECK_LINES.map((line) => createFold(line, -1.2, 2.2, 6)),
   ];
   return renderRelief(
     { outline: TORSO, edgeRadius: 18, forms, material: GILDED_SKIN },
@@ -33,7 +33,7 @@ export async function renderBuddhaBust(head: Markup): Promise<Markup> {
   return createMedallion(
     GILDED_STYLE,
     drawBodhiBranches(),
-    drawHalo(-112, 238),
+    drawHalo(-110, 244),
     applyTransform('translate(0 -52)', await renderTorso(), await renderRobe(), head),
   );
 }

@@ -10,6 +10,7 @@ export const UPPER_LID_EDGE = '24,10 39,9 59,12 81,9 105,-3';
 export const EYE_OPENING = '27,10! 39,9 59,12 81,9 100,0! 82,13.5 61,18 42,15';
 export const IRIS = '46,10 72,10 68,19 50,19';
 export const SOCKET_SHADOW = '17,4 22,-18 44,-28 80,-28 108,-12 86,-15 62,-18 38,-11';
+export const NOSE_SHADOW = '-22,79 0,81 24,76 30,64 34,78 22,87 2,90';
 export const NOSTRIL = '6,81 14,78.5 23,79';
 export const NOSE_WING = '6,54 19,59 27,68 26,77 18,79 6,77';
 export const UPPER_LIP = completeOutline('0,103 10,99.5 24,105 41,108! 26,113 11,113 0,115.5');

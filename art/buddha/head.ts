@@ -24,7 +24,7 @@ const FACE_FORMS = {
   noseBridge: createDome(0, 10, 9.5, 28, 10),
   noseRidge: createDome(0, 46, 12, 21, 17),
   noseTip: createPlateau('0,48 11,56 14,70 7,80 0,83 -7,80 -14,70 -11,56', 7, 4.5),
-  noseBall: createDome(0, 67, 11, 9, 8),
+  noseBall: createDome(0, 67, 12, 10, 7),
   muzzle: createDome(0, 110, 32, 22, 10),
   philtrum: createRidge('0,84 0,94 0,104', -1.8, 3.4),
   upperLip: createFold('-42,108 -24,105 -10,101 0,104 10,101 24,105 42,108', 4.2, 6, 5),
@@ -35,7 +35,7 @@ const FACE_FORMS = {
 };
 
 const PAIRED_FACE_FORMS = {
-  eyeSocket: createFold('14,2 31,-22 60,-31 90,-27 118,-8', -8.5, 9, 20),
+  eyeSocket: createFold('14,2 31,-22 60,-31 90,-27 118,-8', -8.5, 9, 23),
   eyeball: createDome(63, 0, 23, 13, 10),
   lidCrease: createRidge(shapes.LID_CREASE, -1.2, 1.6),
   upperLid: createFold(shapes.UPPER_LID_EDGE, 2.6, 9, 1.5),
@@ -47,7 +47,7 @@ const PAIRED_FACE_FORMS = {
 
 function drawPairedFeatures(): Markup {
   return drawMirrored(
-    fillShape(shapes.SOCKET_SHADOW, SKIN_SHADOW, { opacity: 0.22, blur: 5 }),
+    fillShape(shapes.SOCKET_SHADOW, '#b5660c', { opacity: 0.3, blur: 5 }),
     strokeTapered(shapes.BROW, LINE_COLOR, 4.4, { opacity: 0.78, blur: 0.8 }),
     strokeTapered(shapes.LID_CREASE, SKIN_SHADOW, 1.8, { opacity: 0.4 }),
     fillShape(shapes.EYE_OPENING, '#7d5223', { blur: 0.7 }),
@@ -62,10 +62,11 @@ function renderFace(): Promise<Markup> {
   return renderRelief(
     { outline: shapes.FACE, edgeRadius: 20, forms, material: GILDED_SKIN },
     applyTransform('translate(0 9)', fillShape(HAIR, SKIN_SHADOW, { opacity: 0.6, blur: 4 })),
+    fillShape(shapes.NOSE_SHADOW, SKIN_SHADOW, { opacity: 0.3, blur: 3 }),
     drawPairedFeatures(),
-    fillShape(shapes.UPPER_LIP, '#b0532a', { opacity: 0.36, blur: 0.8 }),
+    fillShape(shapes.UPPER_LIP, '#b0532a', { opacity: 0.42, blur: 0.8 }),
     fillShape(shapes.LOWER_LIP, '#cc6a3c', { opacity: 0.3, blur: 1.2 }),
-    strokeTapered(shapes.LIP_LINE, '#5a250c', 2.8, { opacity: 0.85, blur: 0.5 }),
+    strokeTapered(shapes.LIP_LINE, '#5a250c', 3.3, { opacity: 0.9, blur: 0.5 }),
   );
 }
 
@@ -83,7 +84,7 @@ function renderEar(orientPoints: (points: PointList) => PointList): Promise<Mark
   );
 }
 
-/** The origin lies between the eyes. The ushnisha ends at y = -282 and the chin at y = 182. */
+/** The origin lies between the eyes. The ushnisha ends at y = -276 and the chin at y = 182. */
 export async function renderHead(): Promise<Markup> {
   return stackLayers(
     await renderEar((points) => points),

@@ -82,10 +82,10 @@ function drawShoulders(): Markup {
       fillShape(bust.CHIN_SHADOW, SKIN_TINT),
       ...bust.NECK_LINES.map((line) => strokeTapered(line, GOLD_TINT, 4)),
     ),
-    strokeOutline(bust.TORSO, INK, 5),
+    strokeOutline(bust.TORSO, INK, 6),
     fillShape(bust.ROBE, ROBE_TINT),
     clipToShape(bust.ROBE, ...bust.ROBE_FOLDS.map((fold) => strokeTapered(fold, INK, 4))),
-    strokeOutline(bust.ROBE, INK, 5),
+    strokeOutline(bust.ROBE, INK, 6),
   );
 }
 
@@ -93,12 +93,12 @@ function drawHead(): Markup {
   return stackLayers(
     drawMirrored(
       fillShape(face.EAR, PAPER),
-      strokeOutline(face.EAR, INK, 4.6),
+      strokeOutline(face.EAR, INK, 5.4),
       strokeTapered(face.EAR_HOLLOW, INK, 4),
       strokeTapered(face.EARLOBE_SLIT, INK, 4.4),
     ),
     fillShape(face.FACE, PAPER),
-    strokeOutline(face.FACE, INK, 5),
+    strokeOutline(face.FACE, INK, 6),
     fillShape(face.UPPER_LIP, GOLD_TINT),
     fillShape(face.LOWER_LIP, SKIN_TINT),
     drawMirrored(

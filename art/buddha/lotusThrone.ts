@@ -4,14 +4,13 @@ import { createLinearGradient, drawMirrored, fillShape, stackLayers, strokeOutli
 import type { Markup, Paint } from '../drawing/svg';
 
 /** Each row lists its right half, from the outside to the center. */
-const REAR_PETALS = ['190,260! 226,214 290,194! 282,240 240,276'];
 const LOWER_PETALS = [
   '140,270! 220,262! 246,286 256,318! 190,316',
   '70,280! 176,276! 186,318 172,356! 104,336',
   '-4,284! 104,284! 96,336 56,374! 10,338',
 ];
 const UPPER_PETALS = [
-  '150,290! 196,248 276,232! 254,274 206,296',
+  '146,292! 186,248 240,230 288,204! 272,256 216,294',
   '96,306! 130,258 208,234! 204,278 160,308',
   '36,314! 54,266 114,236! 134,280 102,316',
 ];
@@ -28,13 +27,14 @@ const LOWER_PAINT = createLinearGradient([
 ]);
 
 function drawPetal(petal: PointList, paint: Paint): Markup {
-  return stackLayers(fillShape(petal, paint), strokeOutline(petal, '#a8435c', 2.4));
+  const shadow = fillShape(petal, '#7d2a3c', { opacity: 0.6, blur: 3.5 });
+  return stackLayers(shadow, fillShape(petal, paint), strokeOutline(petal, '#b9566f', 1.8));
 }
 
 /** Draws the petals behind the figure. */
 export function drawThroneBack(): Markup {
   return drawMirrored(
-    ...[...REAR_PETALS, ...LOWER_PETALS].map((petal) => drawPetal(petal, LOWER_PAINT)),
+    ...LOWER_PETALS.map((petal) => drawPetal(petal, LOWER_PAINT)),
     fillShape('-1,220! 226,220! 220,270 -1,300!', '#7d2a3c'),
   );
 }

@@ -1,7 +1,7 @@
 import type { Material } from '../relief/renderRelief';
 
 export const GILDED_SKIN: Material = {
-  colorRamp: ['#4a240a', '#87501a', '#bb8130', '#e0ae52', '#f3d184', '#fff4cd'],
+  colorRamp: ['#4e2208', '#8e4d16', '#c68633', '#ebb85e', '#fadb96', '#fff7da'],
   gloss: 0.13,
 };
 
@@ -10,5 +10,5 @@ export const OCHRE_ROBE: Material = {
   gloss: 0.06,
 };
 
-export const SKIN_SHADOW = '#74400f';
+export const SKIN_SHADOW = '#84410b';
 export const ROBE_SHADOW = '#4c1206';

@@ -22,13 +22,13 @@ const RIGHT_FINGER_GAPS = ['-18,149 14,150 50,150', '-20,157 12,158 46,156'];
 const LEFT_HAND =
   '76,110! 60,116 44,116 22,113 4,115 0,121 4,127 18,128 29,133 26,142 0,150 -46,157 -55,166 -44,175 -10,181 26,179 56,168 92,144!';
 const LEFT_FINGER_GAP = '-48,168 -12,173 26,171';
-const CHIN_SHADOW = '-46,-170 46,-170 50,-136 30,-122 4,-120 -24,-132';
+const CHIN_SHADOW = '-46,-170 46,-170 50,-130 30,-116 4,-113 -24,-124';
 
 const UPPER_ROBE =
   '50,-124! 70,-115 106,-105 135,-93 155,-64 163,-22 172,20 180,62 178,94 158,122 116,146 60,170 -60,166 -110,120 -93,78 -94,30 -100,-10!';
 const SLEEVE = '122,56 110,10 104,-50 124,-100 160,-70 186,60 182,98 158,124 90,154 70,110 98,88';
 const CUFF = '66,108! 82,98! 96,122 100,154! 82,162! 79,132';
-const HEM = '48,-125! 72,-116! 48,-68 6,-20 -44,16 -93,38! -99,10! -54,-8 -10,-42 26,-84';
+const HEM = '44,-120 52,-124 72,-116! 48,-68 6,-20 -44,16 -93,38! -99,10! -54,-8 -10,-42 26,-84';
 const HEM_PLEAT = '-108,30 -48,4 -2,-31 37,-76 66,-130';
 const CHEST_FOLDS = [
   '-100,66 -38,42 22,-4 66,-62 90,-116',
@@ -48,10 +48,10 @@ const SLEEVE_FOLDS = [
 
 const LEGS = completeOutline('0,96 96,98 160,118 214,140 246,176 246,218 214,246 130,260 0,266');
 const SHIN_FOLDS = [
-  '70,176 140,160 196,130',
-  '84,200 166,186 230,152',
-  '76,226 170,214 246,182',
-  '60,250 160,240 240,216',
+  '100,172 150,156 196,128',
+  '96,200 170,184 230,150',
+  '80,228 170,214 246,182',
+  '60,252 160,240 240,216',
 ];
 const LAP_DRAPE = completeOutline('0,140 100,140! 88,196 52,240 0,256');
 const LAP_FOLDS = ['-84,156 -46,190 0,199 46,190 84,156', '-84,176 -44,212 0,223 44,212 84,176'];
@@ -95,7 +95,7 @@ function renderUpperRobe(): Promise<Markup> {
 function renderBareSkin(): Promise<Markup> {
   const forms = {
     neck: createDome(0, -140, 28, 30, 12),
-    neckLine: createFold('-42,-124 -24,-110 0,-105 24,-110 42,-124', -1.4, 1.5, 4),
+    neckLine: createFold('-44,-120 -24,-106 0,-101 24,-106 44,-120', -1.4, 1.5, 4),
     collarbone: createRidge('-108,-92 -60,-93 -8,-86', 2, 5),
     chest: createDome(-46, -42, 38, 32, 14),
     shoulder: createDome(-126, -62, 19, 28, 10),
@@ -125,7 +125,7 @@ export async function renderSeatedBuddha(head: Markup): Promise<Markup> {
   return createMedallion(
     GILDED_STYLE,
     drawBodhiBranches(),
-    drawHalo(-228, 142),
+    drawHalo(-224, 149),
     drawThroneBack(),
     await renderLegs(),
     await renderUpperRobe(),
@@ -138,7 +138,7 @@ export async function renderSeatedBuddha(head: Markup): Promise<Markup> {
       forms: [createRidge(HEM_PLEAT, -3, 2.4)],
       material: OCHRE_ROBE,
     }),
-    applyTransform('translate(0 -221) scale(0.49)', head),
+    applyTransform('translate(0 -219) scale(0.52)', head),
     drawThroneFront(),
   );
 }

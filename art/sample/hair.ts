@@ -4,7 +4,9 @@ import { clipToShape, drawMirrored, fillShape, strokeTapered } from '../drawing/
 import type { Markup } from '../drawing/svg';
 import { HAIR_COLOR, SKIN_SHADOW } from './materials';
 
-const BACK_HAIR = completeOutline('0,-230 76,-222 146,-166 176,-70 180,40 186,150 196,250 170,350 0,360');
+const BACK_HAIR = completeOutline(
+  '0,-230 76,-222 146,-166 176,-70 184,30 180,130 196,230 190,310 160,380 0,380',
+);
 const FRONT_HAIR =
   '0,-232! 40,-235 100,-212 152,-160 176,-76 172,-6 158,-14 143,14! 132,-44 106,-96 60,-136 22,-152 1.5,-160!';
 const INNERMOST_STRAND = '2,-160 60,-138 108,-96 134,-44 148,4';

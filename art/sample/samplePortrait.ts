@@ -7,7 +7,6 @@ import {
   fillCircle,
   fillRectangle,
   fillShape,
-  stackLayers,
   strokeLine,
   strokeTapered,
 } from '../drawing/svg';
@@ -18,7 +17,7 @@ import { renderFace } from './face';
 import { drawBackHair, drawFrontHair, drawHairShadow } from './hair';
 import { GREEN_SILK, MAROON_SILK, SKIN, SKIN_SHADOW } from './materials';
 
-const BOUNDS = { x: -450, y: -470, width: 900, height: 1200 };
+const BOUNDS = { x: -450, y: -430, width: 900, height: 1200 };
 const WALL = createRadialGradient(
   [
     [0, '#f1e4d0'],
@@ -45,6 +44,7 @@ const PEARL = createRadialGradient(
   0.65,
 );
 
+const HEAD_TILT = 'translate(0 12) rotate(-2.5 0 190)';
 const EAR = '136,0 150,-16 162,-4 161,32 151,62 143,82 130,76';
 const EAR_HOLLOW = '150,-6 152,20 142,52';
 
@@ -54,10 +54,10 @@ const NECK_AND_CHEST = completeOutline('0,50 42,50! 40,100 44,130 66,149 110,166
 const NECK = completeOutline('0,40 36,50 36,120 22,160 0,170');
 const COLLARBONE = '6,174 40,168 96,166';
 const CHIN_SHADOW = '-50,50 50,50 48,104 26,121 2,122 -28,104';
-const BLOUSE = completeOutline('0,232 46,216 68,182 73,149! 112,163 152,178 176,214 187,290 194,390! 0,390');
-const ARM_CREASE = '134,240 136,300 132,420';
-const SARI = '62,140! 100,153 150,172 179,208 192,290 200,390! -132,390! -116,334 -62,272 0,226 42,182';
-const SARI_BORDER = '77,134 53,189 9,236 -53,282 -104,342 -122,400';
+const BLOUSE = completeOutline('0,222 44,210 66,180 71,149! 108,164 144,181 165,216 177,290 184,410! 0,390');
+const ARM_CREASE = '124,244 126,300 120,420';
+const SARI = '62,141! 98,154 144,176 168,212 182,290 190,410! -132,410! -116,334 -62,272 0,226 42,182';
+const SARI_BORDER = '77,134 53,189 9,236 -53,282 -104,342 -124,412';
 const SARI_FOLDS = [
   '-90,390 -24,300 50,232 100,146',
   '-50,400 14,312 78,240 118,154',
@@ -116,6 +116,12 @@ export async function renderSamplePortrait(): Promise<Markup> {
     await renderBlouse(),
     await renderSari(),
   );
-  const head = stackLayers(drawEars(), await renderFace(drawHairShadow()), drawFrontHair());
-  return createDocument(BOUNDS, fillRectangle(BOUNDS, WALL), drawBackHair(), body, head);
+  const head = applyTransform(HEAD_TILT, drawEars(), await renderFace(drawHairShadow()), drawFrontHair());
+  return createDocument(
+    BOUNDS,
+    fillRectangle(BOUNDS, WALL),
+    applyTransform(HEAD_TILT, drawBackHair()),
+    body,
+    head,
+  );
 }
