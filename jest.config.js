@@ -1,11 +1,5 @@
 /** Packages that publish only ES modules, which Jest must transform. */
-const ESM_PACKAGES = [
-  'react-redux',
-  '@reduxjs',
-  'immer',
-  'p-timeout',
-  'lucide-react-native',
-].join('|');
+const ESM_PACKAGES = ['react-redux', '@reduxjs', 'immer', 'p-timeout', 'lucide-react-native'].join('|');
 
 function createPhoneProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -15,6 +9,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/phone', '<rootDir>/src', '<rootDir>/phone'],
     testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/fakes/install.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`), ...otherPatterns],
   };

@@ -1,0 +1,6 @@
+import { fakePhone } from './fakePhone';
+
+export function getLocales() {
+  const { languageCode } = fakePhone;
+  return [{ languageCode, countryCode: 'IN', languageTag: `${languageCode}-IN`, isRTL: false }];
+}
