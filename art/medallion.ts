@@ -52,7 +52,7 @@ export const GILDED_STYLE: MedallionStyle = {
   ]),
 };
 
-export const LOW_INK_STYLE: MedallionStyle = { ground: '#fffefa', band: '#fdf5dc', bead: '#d3a745' };
+export const LOW_INK_STYLE: MedallionStyle = { ground: '#fffefa', band: '#fdf5dc', bead: '#bd8d2c' };
 
 /** Sets `figure` in a beaded gold ring. The origin is the disc's center, and the visible radius is 380. */
 export function createMedallion({ ground, band, bead }: MedallionStyle, ...figure: Markup[]): Markup {

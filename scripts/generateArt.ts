@@ -17,7 +17,7 @@ import { renderSamplePortrait } from '../art/sample/samplePortrait';
 const PORTRAIT_SIZE_PX = 416;
 /** Each exported PDF embeds its portraits, so their size counts against the PDF's size budget. */
 const MAX_PORTRAIT_BYTES = 26_000;
-const PORTRAIT_QUALITIES = [84, 80, 76, 72, 68, 64];
+const PORTRAIT_QUALITIES = [84, 80, 76, 72, 68, 64, 60];
 
 function rasterizeSvg(svg: Markup, width?: number): Sharp {
   return sharp(Buffer.from(svg)).resize(width);

@@ -3,6 +3,7 @@ import type { Material } from '../relief/renderRelief';
 export const GILDED_SKIN: Material = {
   colorRamp: ['#4e2208', '#8e4d16', '#c68633', '#ebb85e', '#fadb96', '#fff7da'],
   gloss: 0.13,
+  outlineColor: '#9c5d1d',
 };
 
 export const OCHRE_ROBE: Material = {

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { getBounds, sampleSpline } from '../drawing/spline';
 import type { PointList } from '../drawing/spline';
-import { clipToShape } from '../drawing/svg';
+import { clipToShape, strokeOutline } from '../drawing/svg';
 import type { Markup } from '../drawing/svg';
 import { createPlateau } from './forms';
 import type { Form } from './forms';
@@ -14,6 +14,8 @@ export interface Material {
   colorRamp: string[];
   /** Brightness added at the center of a specular highlight, from 0 to 1. */
   gloss: number;
+  /** Color of a fine line along the outline, for a material pale enough to vanish in a photocopy. */
+  outlineColor?: string;
 }
 
 export interface Relief {
@@ -35,9 +37,10 @@ const KEY_STRENGTH = 0.72;
 const FILL_STRENGTH = 0.2;
 const OCCLUSION_BLUR = 7;
 const OCCLUSION_STRENGTH = 0.045;
-/** Darkening along the outline keeps the lit side distinct from a pale ground in a photocopy. */
+/** Darkening along the outline keeps the lit side distinct from a pale ground. */
 const CONTOUR_STRENGTH = 0.66;
 const CONTOUR_BLUR = 4;
+const OUTLINE_WIDTH = 4.4;
 const MAP_MARGIN = 16;
 
 function getDotProduct(first: Vector, second: Vector): number {
@@ -94,7 +97,7 @@ function shadeMap(map: HeightMap, { outline, material }: Relief): Buffer {
 
 /** Models `relief` as a height map and lights it. `overlays` are painted on top, clipped to its outline. */
 export async function renderRelief(relief: Relief, ...overlays: Markup[]): Promise<Markup> {
-  const { outline, edgeRadius, forms } = relief;
+  const { outline, edgeRadius, forms, material } = relief;
   const map = createHeightMap(getBounds(sampleSpline(outline, 'closed', 8), MAP_MARGIN));
   const roundedEdge = [
     createPlateau(outline, 2.2 * edgeRadius, edgeRadius),
@@ -107,5 +110,8 @@ export async function renderRelief(relief: Relief, ...overlays: Markup[]): Promi
     .png({ compressionLevel: 1 })
     .toBuffer();
   const image = `<image x="${x}" y="${y}" width="${width}" height="${height}" href="data:image/png;base64,${png.toString('base64')}"/>`;
-  return clipToShape(outline, image, ...overlays);
+  const outlineStroke = material.outlineColor
+    ? strokeOutline(outline, material.outlineColor, OUTLINE_WIDTH)
+    : '';
+  return clipToShape(outline, image, outlineStroke, ...overlays);
 }

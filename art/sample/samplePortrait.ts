@@ -44,6 +44,8 @@ const PEARL = createRadialGradient(
   0.65,
 );
 
+/** Makes the detected face box about 35% of the image's width. */
+const FIGURE_SCALE = 1.07;
 const HEAD_TILT = 'translate(0 12) rotate(-2.5 0 190)';
 const EAR = '136,0 150,-16 162,-4 161,32 151,62 143,82 130,76';
 const EAR_HOLLOW = '150,-6 152,20 142,52';
@@ -117,11 +119,11 @@ export async function renderSamplePortrait(): Promise<Markup> {
     await renderSari(),
   );
   const head = applyTransform(HEAD_TILT, drawEars(), await renderFace(drawHairShadow()), drawFrontHair());
-  return createDocument(
-    BOUNDS,
-    fillRectangle(BOUNDS, WALL),
+  const figure = applyTransform(
+    `scale(${FIGURE_SCALE})`,
     applyTransform(HEAD_TILT, drawBackHair()),
     body,
     head,
   );
+  return createDocument(BOUNDS, fillRectangle(BOUNDS, WALL), figure);
 }
