@@ -38,7 +38,7 @@ const EMPTY_CORE_PROPERTIES = {
 
 function createPageProperties(palette: Palette): ISectionPropertiesOptions['page'] {
   const border = {
-    style: BorderStyle.THIN_THICK_SMALL_GAP,
+    style: BorderStyle.DOUBLE,
     size: toEighthPoints(PAGE_BORDER_WIDTH),
     color: palette.primary,
     space: PAGE_BORDER_OFFSET,
@@ -59,12 +59,12 @@ function createPageProperties(palette: Palette): ISectionPropertiesOptions['page
 }
 
 function createBody(layout: WordLayout, palette: Palette): FileChild[] {
-  const { emblems, headlines, rows, photo, styles } = layout;
+  const { emblems, headlines, rows, photo } = layout;
   const body: FileChild[] = [];
   if (emblems.length > 0) body.push(createEmblemParagraph(emblems));
   body.push(...headlines.map(({ text, styleId }) => createTextParagraph(text, styleId)));
   if (rows.length > 0) body.push(createTable(layout, palette), createFinalParagraph());
-  else if (photo) body.push(createPhotoParagraph(photo, 'center', styles, palette));
+  else if (photo) body.push(createPhotoParagraph(photo, palette));
   return body;
 }
 

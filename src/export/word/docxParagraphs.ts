@@ -1,23 +1,23 @@
-import { AlignmentType, ImageRun, LineRuleType, Paragraph, TextRun, type IImageOptions } from 'docx';
+import { AlignmentType, BorderStyle, ImageRun, LineRuleType, Paragraph, TextRun } from 'docx';
 import { toUint8Array } from 'js-base64';
 import type { Palette } from '../../designs/frame';
-import { toEmus, toTwips } from './docxUnits';
-import { EMBLEM_SEPARATOR, type SizedPicture } from './layout';
-import { PHOTO_BORDER_WIDTH, toPixels } from './page';
-import type { TextStyleId, TextStyles } from './textStyles';
+import { getDocxStyleId } from './docxStyles';
+import { toEighthPoints, toTwips } from './docxUnits';
+import { EMBLEM_SEPARATOR, type FramedPhoto, type SizedPicture } from './layout';
+import { PHOTO_BORDER_WIDTH, PHOTO_PADDING, toPixels } from './page';
+import type { TextStyleId } from './textStyles';
 
 // Drawing ids must be unique in a document, and the library gives every drawing the id 1.
 const PHOTO_DRAWING_ID = 1;
 const FIRST_EMBLEM_DRAWING_ID = 2;
 
-function createImageRun(picture: SizedPicture, id: number, outline?: IImageOptions['outline']): ImageRun {
+function createImageRun(picture: SizedPicture, id: number): ImageRun {
   const [, base64 = ''] = picture.dataUri.split(',');
   return new ImageRun({
     type: 'jpg',
     data: toUint8Array(base64),
     transformation: { width: toPixels(picture.width), height: toPixels(picture.height) },
     altText: { id: String(id), name: `Picture ${id}` },
-    outline,
   });
 }
 
@@ -25,7 +25,7 @@ export function createTextParagraph(text: string, styleId: TextStyleId): Paragra
   const children = text
     .split('\n')
     .map((line, index) => new TextRun({ text: line, break: index > 0 ? 1 : 0 }));
-  return new Paragraph({ style: styleId, children });
+  return new Paragraph({ style: getDocxStyleId(styleId), children });
 }
 
 export function createEmblemParagraph(emblems: SizedPicture[]): Paragraph {
@@ -36,19 +36,20 @@ export function createEmblemParagraph(emblems: SizedPicture[]): Paragraph {
   return new Paragraph({ alignment: AlignmentType.CENTER, children });
 }
 
-export function createPhotoParagraph(
-  photo: SizedPicture,
-  alignment: 'center' | 'right',
-  { heading }: TextStyles,
-  palette: Palette,
-): Paragraph {
-  const image = createImageRun(photo, PHOTO_DRAWING_ID, {
-    type: 'solidFill',
-    solidFillType: 'rgb',
-    value: palette.primary.replace('#', ''),
-    width: toEmus(PHOTO_BORDER_WIDTH),
+export function createPhotoParagraph(photo: FramedPhoto, palette: Palette): Paragraph {
+  const border = {
+    style: BorderStyle.SINGLE,
+    size: toEighthPoints(PHOTO_BORDER_WIDTH),
+    space: PHOTO_PADDING,
+    color: palette.accent,
+  };
+  return new Paragraph({
+    style: getDocxStyleId('photo'),
+    border: { top: border, left: border, bottom: border, right: border },
+    spacing: { before: toTwips(photo.spaceBefore) },
+    indent: { left: toTwips(photo.leftIndent), right: toTwips(photo.rightIndent) },
+    children: [createImageRun(photo, PHOTO_DRAWING_ID)],
   });
-  return new Paragraph({ alignment, spacing: { before: toTwips(heading.spaceBefore) }, children: [image] });
 }
 
 /** Word requires a paragraph after a table. This one is too low to start a blank page. */

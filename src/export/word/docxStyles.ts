@@ -11,18 +11,34 @@ import { toEighthPoints, toHalfPoints, toTwips } from './docxUnits';
 import { FONT_FAMILY, LANGUAGE_TAGS, RULE_WIDTH } from './page';
 import { TEXT_STYLE_IDS, type TextStyle, type TextStyleId, type TextStyles } from './textStyles';
 
+type DocxStyle = TextStyleId | 'photo';
+
 /** Shown in Word's style gallery, where one change restyles every row. */
-const STYLE_NAMES: Record<TextStyleId, string> = {
+const STYLE_NAMES: Record<DocxStyle, string> = {
   headerLine: 'Biodata Header Line',
   title: 'Biodata Title',
   name: 'Biodata Name',
   heading: 'Biodata Heading',
   label: 'Biodata Label',
   value: 'Biodata Value',
+  photo: 'Biodata Photo',
 };
 
-function createHeadingProperties(palette: Palette): IParagraphStyleOptions['paragraph'] {
+export function getDocxStyleId(style: DocxStyle): string {
+  return STYLE_NAMES[style].replace(/ /g, '');
+}
+
+/** A 1 pt font, because a line reserves room for descenders even under a picture. */
+const PHOTO_STYLE: IParagraphStyleOptions = {
+  id: getDocxStyleId('photo'),
+  name: STYLE_NAMES.photo,
+  run: { size: toHalfPoints(1) },
+};
+
+function createHeadingProperties(style: TextStyle, palette: Palette): IParagraphStyleOptions['paragraph'] {
   return {
+    // A left indent would move the band as well.
+    indent: { firstLine: toTwips(style.indent) },
     keepNext: true,
     outlineLevel: 0,
     shading: { type: ShadingType.CLEAR, fill: palette.tint },
@@ -35,7 +51,7 @@ function createHeadingProperties(palette: Palette): IParagraphStyleOptions['para
 function createParagraphStyle(id: TextStyleId, style: TextStyle, palette: Palette): IParagraphStyleOptions {
   const size = toHalfPoints(style.fontSize);
   return {
-    id,
+    id: getDocxStyleId(id),
     name: STYLE_NAMES[id],
     quickFormat: true,
     run: {
@@ -47,13 +63,14 @@ function createParagraphStyle(id: TextStyleId, style: TextStyle, palette: Palett
     },
     paragraph: {
       alignment: style.alignment,
+      indent: { left: toTwips(style.indent) },
       spacing: {
         before: toTwips(style.spaceBefore),
         after: toTwips(style.spaceAfter),
         line: toTwips(style.lineHeight),
         lineRule: LineRuleType.EXACT,
       },
-      ...(id === 'heading' && createHeadingProperties(palette)),
+      ...(id === 'heading' && createHeadingProperties(style, palette)),
     },
   };
 }
@@ -74,6 +91,9 @@ export function createDocxStyles(styles: TextStyles, palette: Palette, language:
         paragraph: { spacing: { before: 0, after: 0 } },
       },
     },
-    paragraphStyles: TEXT_STYLE_IDS.map((id) => createParagraphStyle(id, styles[id], palette)),
+    paragraphStyles: [
+      ...TEXT_STYLE_IDS.map((id) => createParagraphStyle(id, styles[id], palette)),
+      PHOTO_STYLE,
+    ],
   };
 }

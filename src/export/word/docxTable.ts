@@ -1,44 +1,47 @@
-import { Table, TableBorders, TableCell, TableLayoutType, TableRow, WidthType } from 'docx';
+import {
+  Table,
+  TableBorders,
+  TableCell,
+  TableLayoutType,
+  TableRow,
+  WidthType,
+  type ITableWidthProperties,
+} from 'docx';
 import type { Palette } from '../../designs/frame';
+import { canSplitRow, listColumnWidths, listTextCells, type TextCell } from './cells';
 import { createPhotoParagraph, createTextParagraph } from './docxParagraphs';
 import { toTwips } from './docxUnits';
-import type { LayoutRow, WordLayout } from './layout';
+import type { WordLayout } from './layout';
 import { TEXT_WIDTH } from './page';
-import type { TextStyleId } from './textStyles';
 
-function createTextCell(text: string, styleId: TextStyleId, columnSpan = 1): TableCell {
-  return new TableCell({ columnSpan, children: [createTextParagraph(text, styleId)] });
+function toTableWidth(points: number): ITableWidthProperties {
+  return { type: WidthType.DXA, size: toTwips(points) };
 }
 
-function createTextCells(row: LayoutRow, isBesidePhoto: boolean): TableCell[] {
-  if (row.kind === 'heading') return [createTextCell(row.heading, 'heading', isBesidePhoto ? 3 : 4)];
-  return [
-    createTextCell(row.label, 'label'),
-    createTextCell(':', 'label'),
-    createTextCell(row.value, 'value', isBesidePhoto ? 1 : 2),
-  ];
+function createTextCell({ text, styleId, columnSpan, width }: TextCell): TableCell {
+  return new TableCell({
+    columnSpan,
+    width: toTableWidth(width),
+    children: [createTextParagraph(text, styleId)],
+  });
 }
 
 export function createTable(layout: WordLayout, palette: Palette): Table {
-  const { photo, photoRowCount, columnWidths, styles } = layout;
-  const rows = layout.rows.map((row, index) => {
-    const cells = createTextCells(row, index < photoRowCount);
+  const { photo, photoRowCount, columnWidths } = layout;
+  const rows = listTextCells(layout).map((textCells, index) => {
+    const cells = textCells.map(createTextCell);
     if (photo && index === 0) {
+      const children = [createPhotoParagraph(photo, palette)];
       cells.push(
-        new TableCell({
-          rowSpan: photoRowCount,
-          children: [createPhotoParagraph(photo, 'right', styles, palette)],
-        }),
+        new TableCell({ rowSpan: photoRowCount, width: toTableWidth(columnWidths.photo), children }),
       );
     }
-    return new TableRow({ cantSplit: true, children: cells });
+    return new TableRow({ cantSplit: !canSplitRow(textCells, layout.styles), children: cells });
   });
   return new Table({
     layout: TableLayoutType.FIXED,
-    width: { type: WidthType.DXA, size: toTwips(TEXT_WIDTH) },
-    columnWidths: [columnWidths.label, columnWidths.colon, columnWidths.value, columnWidths.photo].map(
-      toTwips,
-    ),
+    width: toTableWidth(TEXT_WIDTH),
+    columnWidths: listColumnWidths(layout).map(toTwips),
     borders: TableBorders.NONE,
     margins: { top: 0, right: 0, bottom: 0, left: 0 },
     rows,

@@ -11,7 +11,3 @@ export function toHalfPoints(points: number): number {
 export function toEighthPoints(points: number): number {
   return Math.round(points * 8);
 }
-
-export function toEmus(points: number): number {
-  return Math.round(points * 12_700);
-}

@@ -1,34 +1,56 @@
-import escapeHtml from 'escape-html';
 import { strToU8 } from 'fflate';
 import type { Palette } from '../../designs/frame';
 import type { SheetContent } from '../../sheet/content';
 import { fitLayout } from './fit';
-import { EMBLEM_SEPARATOR, type SizedPicture } from './layout';
-import { FONT_FAMILY, LANGUAGE_TAGS, toPixels } from './page';
-import type { TextStyleId } from './textStyles';
+import { toCss } from './htmlParagraphs';
+import { renderTable } from './htmlTable';
+import {
+  HORIZONTAL_MARGIN,
+  LANGUAGE_TAGS,
+  PAGE_BORDER_OFFSET,
+  PAGE_BORDER_WIDTH,
+  PAGE_HEIGHT,
+  PAGE_WIDTH,
+  VERTICAL_MARGIN,
+} from './page';
 
-function renderImage({ dataUri, width, height }: SizedPicture): string {
-  return `<img src="${escapeHtml(dataUri)}" width="${Math.round(toPixels(width))}" height="${Math.round(toPixels(height))}">`;
+/** Makes Word open the file in Print Layout instead of Web Layout. */
+const WORD_SETTINGS =
+  '<!--[if gte mso 9]><xml><w:WordDocument><w:View>Print</w:View><w:Zoom>100</w:Zoom></w:WordDocument></xml><![endif]-->';
+
+function renderPageRules(palette: Palette): string {
+  const page = toCss({
+    size: `${PAGE_WIDTH.toFixed(1)}pt ${PAGE_HEIGHT.toFixed(1)}pt`,
+    margin: `${VERTICAL_MARGIN}pt ${HORIZONTAL_MARGIN}pt`,
+  });
+  // The CSS width of a double border covers both lines and the gap between them.
+  const border = toCss({
+    border: `${3 * PAGE_BORDER_WIDTH}pt double ${palette.primary}`,
+    padding: PAGE_BORDER_OFFSET,
+  });
+  // LibreOffice reads the unnamed rule, and Word the named one.
+  return `@page{${page}}
+@page WordSection1{${page};${border}}
+div.WordSection1{page:WordSection1}`;
 }
 
-/** Returns `content` as Word-compatible HTML, to be saved with the extension `.doc`. */
+/** Returns `content` as Word-compatible UTF-8 HTML, to be saved with the extension `.doc`. */
 export function createHtmlDoc(content: SheetContent, palette: Palette): Uint8Array {
-  const { styles, emblems, headlines, rows, photo, photoRowCount } = fitLayout(content);
-  function renderText(text: string, styleId: TextStyleId): string {
-    const style = styles[styleId];
-    return `<p align="${style.alignment}" style="margin:0;font-size:${style.fontSize}pt;color:${palette[style.color]}">${escapeHtml(text).replace(/\n/g, '<br>')}</p>`;
-  }
-  const photoCell = photo ? `<td rowspan="${photoRowCount}">${renderImage(photo)}</td>` : '';
-  const tableRows = rows.map((row) =>
-    row.kind === 'heading'
-      ? `<td colspan="3">${renderText(row.heading, 'heading')}</td>`
-      : `<td>${renderText(row.label, 'label')}</td><td>:</td><td>${renderText(row.value, 'value')}</td>`,
-  );
-  return strToU8(`<html lang="${LANGUAGE_TAGS[content.language]}"><head><meta charset="utf-8"></head><body style="font-family:'${FONT_FAMILY}'">
-<p align="center">${emblems.map(renderImage).join(EMBLEM_SEPARATOR)}</p>
-${headlines.map(({ text, styleId }) => renderText(text, styleId)).join('')}
-<table width="100%"><tr>${tableRows[0] ?? ''}${photoCell}</tr>${tableRows
-    .slice(1)
-    .map((cells) => `<tr>${cells}</tr>`)
-    .join('')}</table></body></html>`);
+  return strToU8(`<!DOCTYPE html>
+<html xmlns:w="urn:schemas-microsoft-com:office:word">
+<head>
+<meta http-equiv="Content-Type" content="text/html; charset=utf-8">
+<meta name="ProgId" content="Word.Document">
+${WORD_SETTINGS}
+<style>
+${renderPageRules(palette)}
+</style>
+</head>
+<body lang="${LANGUAGE_TAGS[content.language]}">
+<div class="WordSection1">
+${renderTable(fitLayout(content), palette)}
+</div>
+</body>
+</html>
+`);
 }

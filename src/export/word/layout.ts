@@ -1,5 +1,5 @@
 import type { Picture, SheetContent } from '../../sheet/content';
-import { PHOTO_BORDER_WIDTH, TEXT_WIDTH } from './page';
+import { PHOTO_BORDER_WIDTH, PHOTO_PADDING, TEXT_WIDTH } from './page';
 import { estimateParagraphHeight, estimateTextWidth } from './textMetrics';
 import { createTextStyles, HEADLINE_IDS, type TextStyleId, type TextStyles } from './textStyles';
 
@@ -7,6 +7,15 @@ export interface SizedPicture {
   dataUri: string;
   width: number;
   height: number;
+}
+
+/** A picture in a bordered paragraph that the indents narrow to the picture's width. */
+export interface FramedPhoto extends SizedPicture {
+  leftIndent: number;
+  rightIndent: number;
+  spaceBefore: number;
+  /** Includes the frame and the space above it. */
+  blockHeight: number;
 }
 
 export type LayoutRow =
@@ -19,9 +28,9 @@ export interface WordLayout {
   headlines: { styleId: TextStyleId; text: string }[];
   rows: LayoutRow[];
   /** Fills the last column of the first `photoRowCount` rows. Without rows it is centred on the page. */
-  photo: SizedPicture | null;
+  photo: FramedPhoto | null;
   photoRowCount: number;
-  /** A row that is not beside the photo extends over the photo column. */
+  /** A row below the photo extends over the photo column, whose width is 0 without a photo. */
   columnWidths: { label: number; colon: number; value: number; photo: number };
 }
 
@@ -37,7 +46,9 @@ const MAX_LABEL_WIDTH_EM = 12;
 const COLON_WIDTH_EM = 1.5;
 
 const MAX_EMBLEM_WIDTH = 0.8 * TEXT_WIDTH;
-const PHOTO_GUTTER = 14;
+const PHOTO_FRAME_WIDTH = PHOTO_PADDING + PHOTO_BORDER_WIDTH;
+/** The width of the photo column beyond the photo's own. */
+const PHOTO_GUTTER = 20;
 
 function scaleToFit({ dataUri, aspectRatio }: Picture, maxWidth: number, maxHeight: number): SizedPicture {
   const width = Math.min(maxWidth, maxHeight * aspectRatio);
@@ -51,26 +62,40 @@ function listRows({ sections }: SheetContent): LayoutRow[] {
   ]);
 }
 
-function calculateColumnWidths(rows: LayoutRow[], styles: TextStyles): WordLayout['columnWidths'] {
+function calculateColumnWidths(
+  rows: LayoutRow[],
+  styles: TextStyles,
+  photo: FramedPhoto | null,
+): WordLayout['columnWidths'] {
   const bodySize = styles.value.fontSize;
   const labelWidths = rows.map((row) =>
     row.kind === 'field' ? estimateTextWidth(row.label, styles.label) : 0,
   );
   const widestLabel = Math.max(MIN_LABEL_WIDTH_EM * bodySize, ...labelWidths);
-  const label = Math.ceil(Math.min(widestLabel, MAX_LABEL_WIDTH_EM * bodySize));
+  const label = Math.ceil(Math.min(widestLabel, MAX_LABEL_WIDTH_EM * bodySize)) + styles.label.indent;
   const colon = Math.ceil(COLON_WIDTH_EM * bodySize);
-  const photo = Math.ceil(PHOTO_WIDTH_EM * bodySize) + PHOTO_GUTTER;
-  return { label, colon, value: TEXT_WIDTH - label - colon - photo, photo };
+  const photoWidth = photo ? photo.width + PHOTO_GUTTER : 0;
+  return { label, colon, value: TEXT_WIDTH - label - colon - photoWidth, photo: photoWidth };
 }
 
-/** The photo's top is level with the first heading. */
-export function getPhotoBlockHeight(photo: SizedPicture, styles: TextStyles): number {
-  return styles.heading.spaceBefore + photo.height + 2 * PHOTO_BORDER_WIDTH + styles.heading.spaceAfter;
+function createFramedPhoto(picture: Picture, styles: TextStyles, isBesideRows: boolean): FramedPhoto {
+  const width = styles.value.fontSize * (isBesideRows ? PHOTO_WIDTH_EM : PHOTO_ONLY_WIDTH_EM);
+  const photo = scaleToFit(picture, width, Infinity);
+  const centeringIndent = (TEXT_WIDTH - width) / 2;
+  // The frame's top is level with the first heading.
+  const { spaceBefore } = styles.heading;
+  return {
+    ...photo,
+    leftIndent: isBesideRows ? PHOTO_GUTTER - PHOTO_FRAME_WIDTH : centeringIndent,
+    rightIndent: isBesideRows ? PHOTO_FRAME_WIDTH : centeringIndent,
+    spaceBefore,
+    blockHeight: spaceBefore + photo.height + 2 * PHOTO_FRAME_WIDTH,
+  };
 }
 
 /** Assumes that no text wraps, so that in any font the rows reach the photo's bottom and leave no gap. */
-function countPhotoRows(rows: LayoutRow[], photo: SizedPicture, styles: TextStyles): number {
-  let remainingHeight = getPhotoBlockHeight(photo, styles);
+function countPhotoRows(rows: LayoutRow[], photo: FramedPhoto, styles: TextStyles): number {
+  let remainingHeight = photo.blockHeight;
   for (const [index, row] of rows.entries()) {
     if (remainingHeight <= 0) return index;
     remainingHeight -=
@@ -84,8 +109,7 @@ function countPhotoRows(rows: LayoutRow[], photo: SizedPicture, styles: TextStyl
 export function createLayout(content: SheetContent, bodySize: number, rowGap: number): WordLayout {
   const styles = createTextStyles(bodySize, rowGap);
   const rows = listRows(content);
-  const photoWidth = bodySize * (rows.length > 0 ? PHOTO_WIDTH_EM : PHOTO_ONLY_WIDTH_EM);
-  const photo = content.photo && scaleToFit(content.photo, photoWidth, Infinity);
+  const photo = content.photo && createFramedPhoto(content.photo, styles, rows.length > 0);
   return {
     styles,
     emblems: content.emblems.map((emblem) =>
@@ -97,6 +121,6 @@ export function createLayout(content: SheetContent, bodySize: number, rowGap: nu
     rows,
     photo,
     photoRowCount: photo ? countPhotoRows(rows, photo, styles) : 0,
-    columnWidths: calculateColumnWidths(rows, styles),
+    columnWidths: calculateColumnWidths(rows, styles, photo),
   };
 }

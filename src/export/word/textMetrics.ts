@@ -49,6 +49,6 @@ function countWrappedLines(line: string, style: TextStyle, columnWidth: number):
 export function estimateParagraphHeight(text: string, style: TextStyle, columnWidth: number): number {
   const lineCount = text
     .split('\n')
-    .reduce((count, line) => count + countWrappedLines(line, style, columnWidth), 0);
+    .reduce((count, line) => count + countWrappedLines(line, style, columnWidth - style.indent), 0);
   return style.spaceBefore + lineCount * style.lineHeight + style.spaceAfter;
 }

@@ -12,6 +12,7 @@ export interface TextStyle {
   lineHeight: number;
   spaceBefore: number;
   spaceAfter: number;
+  indent: number;
   isBold: boolean;
   color: keyof Palette;
   alignment: 'left' | 'center';
@@ -21,6 +22,8 @@ export type TextStyles = Record<TextStyleId, TextStyle>;
 
 /** Leaves room for the vowel signs above and below Devanagari letters. */
 const LINE_HEIGHT_RATIO = 1.45;
+/** Keeps a heading clear of its band's edge, and the labels in line with it. */
+const INDENT = 6;
 
 /** Word stores font sizes in half points. */
 function roundToHalfPoint(points: number): number {
@@ -33,6 +36,7 @@ function createStyle(fontSize: number, overrides: Partial<TextStyle>): TextStyle
     lineHeight: roundToHalfPoint(fontSize * LINE_HEIGHT_RATIO),
     spaceBefore: 0,
     spaceAfter: 0,
+    indent: 0,
     isBold: true,
     color: 'primary',
     alignment: 'left',
@@ -45,8 +49,12 @@ export function createTextStyles(bodySize: number, rowGap: number): TextStyles {
     headerLine: createStyle(bodySize * 1.1, { alignment: 'center', spaceBefore: 3 }),
     title: createStyle(bodySize * 1.2, { alignment: 'center', isBold: false, color: 'ink' }),
     name: createStyle(bodySize * 2, { alignment: 'center', spaceBefore: rowGap, spaceAfter: 2 }),
-    heading: createStyle(bodySize * 1.2, { spaceBefore: bodySize / 2 + rowGap, spaceAfter: 2 + rowGap }),
-    label: createStyle(bodySize, { color: 'ink', spaceAfter: rowGap }),
+    heading: createStyle(bodySize * 1.2, {
+      spaceBefore: bodySize / 2 + rowGap,
+      spaceAfter: 2 + rowGap,
+      indent: INDENT,
+    }),
+    label: createStyle(bodySize, { color: 'ink', spaceAfter: rowGap, indent: INDENT }),
     value: createStyle(bodySize, { color: 'ink', spaceAfter: rowGap, isBold: false }),
   };
 }
