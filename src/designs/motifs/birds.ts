@@ -1,6 +1,7 @@
 import type { DrawContext } from './context';
+import { drawTendril } from './scroll';
 import { defineMotif, type MotifStyle } from './style';
-import { drawCircle, drawPath, fillPath, mapRange, placeAt, strokePath } from './svg';
+import { applyPaint, drawCircle, drawPath, fillPath, mapRange, placeAt, strokePath } from './svg';
 
 /** A standing peacock that faces right with its train half raised. The feet are at the origin. */
 export function drawPeacock(context: DrawContext, style: MotifStyle): string {
@@ -28,23 +29,31 @@ export function drawPeacock(context: DrawContext, style: MotifStyle): string {
   ]);
 }
 
-/** The hamsa of Ajanta's ceilings, walking to the right with a raised wing. The feet are at the origin. */
+/** The hamsa of Ajanta's ceilings, with a scrolling tail, walking to the right. The feet are at the origin. */
 export function drawGoose(context: DrawContext, style: MotifStyle): string {
   const { detail, outline } = style;
+  const plume = { color: detail, width: 4.6 };
+  const feather = context.defineSymbol(drawPath('M0 0C-12-14-10-40 3-60C5-42 14-16 0 0Z'));
   return defineMotif(context, style, [
-    strokePath('M-4-15L-9 0H2M14-15L18 0H29', detail, 3.5),
-    drawPath(
-      'M-44-30C-62-24-78-30-86-42C-76-39-70-40-64-42C-76-46-82-56-82-68C-74-58-68-56-61-55C-66-62-66-72-61-80C-58-64-46-58-38-46Z',
-      { fill: detail },
+    strokePath('M-2-13L-8 0H3M14-13L19 0H30', detail, 3),
+    drawTendril('-26,-30 -44,-46', { x: -63, y: -72, radius: 17, startAngle: 10, sweep: -470 }, plume),
+    drawTendril('-26,-24 -48,-34', { x: -71, y: -27, radius: 16, startAngle: -80, sweep: -450 }, plume),
+    fillPath(
+      'M-40-36C-56-56-74-46-94-58C-82-38-60-48-40-36ZM-44-54C-46-72-40-88-28-96C-33-82-28-68-44-54Z',
+      detail,
     ),
-    fillPath('M43-92L61-82L43-81Z', detail),
+    fillPath('M46-93L64-80L44-84Z', detail),
     drawPath(
-      'M-58-52C-40-44-30-52-8-52C6-52 16-46 22-50C28-55 14-68 17-84C20-100 40-102 45-91V-81C40-79 34-81 33-77C33-68 50-58 49-40C48-20 24-12 0-13C-28-14-48-28-58-52Z',
+      'M-48-42C-30-36-20-44 0-44C12-44 22-38 27-44C33-52 16-68 20-86C24-104 46-102 49-90L46-83C40-83 33-90 30-84C27-72 49-58 48-38C47-18 24-10 4-11C-20-12-38-22-48-42Z',
     ),
-    drawPath(
-      'M20-38C18-64-14-62-38-80C-39-70-36-64-31-60L-38-60C-36-52-31-48-25-46L-31-44C-20-26 12-22 20-38Z',
-    ),
-    strokePath('M-31-60Q-16-50-2-50M-25-46Q-12-41-1-42M6-52Q-2-44 6-34'),
-    drawCircle({ x: 35, y: -89, radius: 2.4, fill: outline, stroke: 'none' }),
+    strokePath('M27-60L37-65M29-55L40-60', detail, 2.4),
+    placeAt({ x: 16, y: -28 }, [
+      mapRange(5, (index) => placeAt({ rotation: -90 + index * 15, scale: 0.8 + index * 0.05 }, feather)),
+      applyPaint(
+        { fill: detail },
+        mapRange(3, (index) => placeAt({ rotation: -88 + index * 27, scale: 0.46 }, feather)),
+      ),
+    ]),
+    drawCircle({ x: 40, y: -92, radius: 1.7, fill: outline, stroke: 'none' }),
   ]);
 }

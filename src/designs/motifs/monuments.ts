@@ -67,7 +67,9 @@ export function drawDeekshabhoomi(context: DrawContext, style: MotifStyle): stri
     }),
   ]);
   return defineMotif(context, style, [
-    drawPath('M0-90V-102M-7-94Q0-98 7-94ZM-4-98Q0-101 4-98Z'),
+    drawPath('M-1.3-90V-100L0-103L1.3-100V-90ZM-9-92.6Q0-98.6 9-92.6ZM-6-96.6Q0-101.6 6-96.6Z', {
+      fill: detail,
+    }),
     drawPath('M-52-39C-52-66-29-85 0-85C29-85 52-66 52-39Z'),
     fillPath('M16-81C37-75 50-59 51-40H41C41-57 32-73 16-81Z', mixColors(style.fill, detail, 0.45)),
     strokePath('M-50-50Q0-55 50-50M-45-62Q0-67 45-62M-35-73Q0-77 35-73', undefined, 0.3),
@@ -109,12 +111,7 @@ export function drawChaityaWindow(context: DrawContext, style: MotifStyle): stri
       stroke: detail,
       strokeWidth: 2.5,
     }),
-    strokePath(
-      'M-21 0C-38-26-26-55 0-55C26-55 38-26 21 0M-14 0C-25-20-17-41 0-41C17-41 25-20 14 0M0-20V-69M0-20L-21-62M0-20L21-62M0-20L-36-43M0-20L36-43M-37-20H37',
-      detail,
-      1.6,
-    ),
-    fillPath('M-8 0C-14-14-10-28 0-28C10-28 14-14 8 0Z', detail),
+    strokePath('M-24 0C-43-28-30-62 0-62C30-62 43-28 24 0', style.fill, 2),
   ]);
 }
 

@@ -6,7 +6,7 @@ import { fillPath, mapRange, mirrorDiagonal, mirrorY, placeAt, strokePath } from
 import { createFrame, createInsets, drawRule, repeatOpposite } from '../page';
 
 /** Sprays of large Bodhi leaves and gold sprigs on a pale wash, in two opposite corners of a gold hairline. */
-export const botanicalCorners = createFrame(createInsets({ sides: 23, top: 25 }), (context) => {
+export const botanicalCorners = createFrame(createInsets({ sides: 23, top: 26 }), (context) => {
   const { primary, accent, secondary, tint, paper } = context;
   const size = 22;
   const deepLeaf = drawBodhiLeaf(context, { size, lineWidth: 0.25, ...getSolidColors(context) });

@@ -16,12 +16,12 @@ export const croppedWheel = createFrame(createInsets({ sides: 16, top: 35, botto
     fillPath(headBand, context.defineGradient([primaryDark, primary], 'horizontal')),
     context.clipToPath(
       headBand,
-      placeAt({ x: 172, y: 24 }, [
+      placeAt({ x: 174, y: 27.4 }, [
         mapRange(9, (index) =>
-          drawCircle({ radius: 42 + index * (4 + index * 1.3), stroke: primaryLight, strokeWidth: 0.35 }),
+          drawCircle({ radius: 30 + index * (4 + index * 1.3), stroke: primaryLight, strokeWidth: 0.35 }),
         ),
-        drawBeadRing({ radius: 37, count: 96, color: accent, diameter: 1 }),
-        drawWheel(context, { radius: 34, color: accent }),
+        drawBeadRing({ radius: 25.6, count: 72, color: accent, diameter: 1 }),
+        drawWheel(context, { radius: 23.6, color: accent }),
       ]),
     ),
     fillPath('M0 282.6L210 288V297H0Z', defineFoil(context)),

@@ -26,7 +26,7 @@ export const softWaves = createFrame(createInsets({ sides: 16, top: 26 }), (cont
 });
 
 /** Curling satin ribbons in deep colour and gold that sweep round two opposite corners. */
-export const ribbonCorners = createFrame(createInsets({ sides: 20, top: 22 }), (context) => {
+export const ribbonCorners = createFrame(createInsets({ sides: 22, top: 26 }), (context) => {
   const { primary, primaryDark, accent, secondaryLight } = context;
   return repeatOpposite(context, [
     fillPath('M0 0H176C130 13 84 12 48 15C24 17 16 24 14 50C12 90 13 140 0 196Z', secondaryLight),

@@ -18,7 +18,7 @@ import { CENTRE_X, createFrame, createInsets, drawRule, mirrorLeftToRight } from
 export const deekshabhoomiLine = createFrame(createInsets({ sides: 17, top: 16, bottom: 38 }), (context) => {
   const { primary, accent, accentLight } = context;
   const groundY = 288.4;
-  const tree = drawBodhiTree(context, { size: 17, fill: primary, detail: accent, outline: context.paper });
+  const tree = drawBodhiTree(context, { size: 17, fill: accent, detail: primary, outline: context.paper });
   return [
     drawRule({ inset: 7.4, color: primary, width: 0.5 }),
     drawRule({ inset: 8.6, color: primary, width: 0.2 }),

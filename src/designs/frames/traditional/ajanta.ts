@@ -34,7 +34,13 @@ export const ajantaGeese = createFrame(createInsets({ sides: 24, top: 28 }), (co
     mirrorX(drawLeaflets(context, accent, [{ rotation: -14, scale: 1.3 }])),
     placeAt({ y: -4.6 }, drawLotus(context, { size: 6.2, ...bloom })),
   ]);
-  const goose = drawGoose(context, { size: 11.4, fill: paper, detail: accent, outline: primaryDark });
+  const goose = drawGoose(context, {
+    size: 11.8,
+    lineWidth: 0.14,
+    fill: paper,
+    detail: accent,
+    outline: primaryDark,
+  });
   const frieze = context.defineSymbol([
     drawBar({ inset: 5, top: 0, bottom: 18.6, fill: primaryDark }),
     drawBar({ inset: 6.4, top: 2.2, bottom: 16.4, fill: primary, stroke: accent, strokeWidth: 0.3 }),
@@ -50,7 +56,7 @@ export const ajantaGeese = createFrame(createInsets({ sides: 24, top: 28 }), (co
         { y: 15.1 },
         repeatAlong(context, { start: 7, end: 99, spacing: 31 }, [
           placeAt({ x: -9.4 }, lotusPlant),
-          placeAt({ x: 7.2 }, goose),
+          placeAt({ x: 7.6 }, goose),
         ]),
       ),
     ),

@@ -12,11 +12,13 @@ import {
   drawPath,
   drawRect,
   fillPath,
+  mirrorX,
   mirrorY,
   placeAt,
   strokePath,
   type Markup,
 } from '../../motifs/svg';
+import { drawWheel } from '../../motifs/wheel';
 import {
   CENTRE_X,
   createFrame,
@@ -70,6 +72,18 @@ function drawColumn(
 export const chaityaArch = createFrame(createInsets({ sides: 21, top: 39, bottom: 20 }), (context) => {
   const { primary, primaryDark, accent, accentLight, paper } = context;
   const gold = getGoldColors(context);
+  const smallWindow = context.defineSymbol([
+    drawChaityaWindow(context, { size: 11.2, ...gold }),
+    placeAt(
+      { y: -1.7 },
+      mirrorX(
+        fillPath(
+          'M0 0Q1.5-1.9 0-3.9ZM.3 .1Q2.7-.2 2.6-2.7Q1-2.3 .3 .1ZM.4 .4Q1.6-.1 2.5 .4Q1.5 1.2 .4 .4Z',
+          accentLight,
+        ),
+      ),
+    ),
+  ]);
   const railing = [
     strokePath('M-2-.8H2M-2 .8H2', accent, 0.7),
     fillPath('M-.7-1.8H.7V1.8H-.7Z', accentLight),
@@ -78,7 +92,7 @@ export const chaityaArch = createFrame(createInsets({ sides: 21, top: 39, bottom
     repeatAcross(
       context,
       { inset: 5, y: 13.1, spacing: 7 },
-      fillPath('M-3.3 0V-1.3H-2.2V-2.6H-1V-3.9H1V-2.6H2.2V-1.3H3.3V0Z', primary),
+      fillPath('M-2.7 0V-1.3H-1.7V-2.6H-.7V-3.9H.7V-2.6H1.7V-1.3H2.7V0Z', primary),
     ),
     drawBar({ inset: 5, top: 13, bottom: 33.4, fill: primary }),
     strokePath('M6 14.2H204M6 28H204M6 32.4H204', accent, 0.4),
@@ -92,27 +106,17 @@ export const chaityaArch = createFrame(createInsets({ sides: 21, top: 39, bottom
       ),
     ),
     mirrorLeftToRight(context, [
-      placeAt(
-        { y: 27.2 },
-        repeatAlong(
-          context,
-          { start: 6, end: 85, spacing: 16 },
-          drawChaityaWindow(context, { size: 11.2, ...gold }),
-        ),
-      ),
+      placeAt({ y: 27.2 }, repeatAlong(context, { start: 6, end: 85, spacing: 16 }, smallWindow)),
       placeAt(
         { x: 11.4 },
         drawColumn(context, { top: 33.4, bottom: 281, fill: primary, detail: accent, outline: primaryDark }),
       ),
     ]),
     placeAt({ x: CENTRE_X, y: 32.8 }, drawChaityaWindow(context, { size: 27.4, lineWidth: 0.7, ...gold })),
+    placeAt({ x: CENTRE_X, y: 24.8 }, drawWheel(context, { radius: 7.4, color: accentLight })),
     drawBar({ inset: 5, top: 281, bottom: 292, fill: primary }),
     strokePath('M6 282H204M6 291H204', accent, 0.4),
-    repeatAcross(
-      context,
-      { inset: 6, y: 290.2, spacing: 11 },
-      drawChaityaWindow(context, { size: 7.4, ...gold }),
-    ),
+    repeatAcross(context, { inset: 6, y: 290.2, spacing: 11 }, placeAt({ scale: 0.66 }, smallWindow)),
   ];
 });
 
@@ -121,7 +125,7 @@ const CUSPS =
   'M17 56A10 10 0 0 1 21 40A9 9 0 0 1 33 32A9.5 9.5 0 0 1 47 27.5A10 10 0 0 1 62 24A10 10 0 0 1 77 21.5A10 10 0 0 1 92 19C94 13 102 14 105 8.5';
 
 /** A palace doorway: a cusped arch with gold scrolls in its deep spandrels, on slender gold columns. */
-export const cuspedArch = createFrame(createInsets({ sides: 24, top: 40, bottom: 19 }), (context) => {
+export const cuspedArch = createFrame(createInsets({ sides: 25, top: 40, bottom: 19 }), (context) => {
   const { primary, accent, accentLight } = context;
   const gold = getGoldColors(context);
   return [

@@ -13,9 +13,9 @@ import {
   tracePageRect,
 } from '../page';
 
-/** A repeatable stand-in for a random number from -1 to 1. */
-function getJitter(index: number): number {
-  return Math.sin(index * 12.9898);
+/** A deterministic pseudo-random number from -1 to 1. */
+function getJitter(seed: number): number {
+  return Math.sin(seed * 12.9898);
 }
 
 /** Hangs a copy of `leaf` from each of `points`, each turned and scaled a little differently. */
@@ -28,12 +28,12 @@ function hangLeaves(leaf: string, points: string): Markup {
 }
 
 /** Boughs of the Bodhi tree that meet overhead, with deep, pale and gold leaves trailing down both sides. */
-export const bodhiCanopy = createFrame(createInsets({ sides: 24, top: 37, bottom: 21 }), (context) => {
+export const bodhiCanopy = createFrame(createInsets({ sides: 24, top: 35, bottom: 21 }), (context) => {
   const { primary, accent, accentLight, accentDark, secondary, secondaryLight, paper, ink } = context;
   const bark = mixColors(accentDark, ink, 0.3);
   function drawLeaf(fill: string, detail: string): string {
     return context.defineSymbol([
-      strokePath('M0 0Q0 2 .8 3.4', bark, 0.3),
+      strokePath('M0 0Q0 1.4 .4 2.4', bark, 0.3),
       drawBodhiLeaf(context, { size: 14, fill, detail, outline: paper }),
     ]);
   }
@@ -42,10 +42,9 @@ export const bodhiCanopy = createFrame(createInsets({ sides: 24, top: 37, bottom
   const deepLeaf = drawLeaf(primary, context.primaryLight);
   const goldLeaf = drawLeaf(accent, mixColors(accent, accentLight, 0.5));
   return [
-    drawBand({ outer: 5, inner: 7.4, fill: primary }),
     drawRule({ inset: 8.6, color: accent, width: 0.35 }),
     context.clipToPath(
-      tracePageRect(5),
+      tracePageRect(6),
       mirrorLeftToRight(context, [
         hangLeaves(
           paleLeaf,
@@ -65,6 +64,8 @@ export const bodhiCanopy = createFrame(createInsets({ sides: 24, top: 37, bottom
         ]),
       ]),
     ),
+    placeAt({ x: CENTRE_X, y: 12.4, rotation: 180 }, goldLeaf),
+    drawBand({ outer: 5, inner: 7.4, fill: primary }),
     drawCircle({ x: CENTRE_X, y: 284, radius: 1.3, fill: accent }),
   ];
 });

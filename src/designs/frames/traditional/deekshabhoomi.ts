@@ -20,11 +20,11 @@ const OPENING =
   'M18 11A7 7 0 0 1 11 18V246C11 258 18 262 32 262C60 262 76 256.6 105 256.6C134 256.6 150 262 178 262C192 262 199 258 199 246V18A7 7 0 0 1 192 11Z';
 
 /** Deekshabhoomi in ivory and gold among Bodhi trees against a rayed sky, at the foot of a deep pearl border. */
-export const deekshabhoomi = createFrame(createInsets({ sides: 19, top: 16.5, bottom: 42.5 }), (context) => {
+export const deekshabhoomi = createFrame(createInsets({ sides: 19, top: 15.5, bottom: 43.5 }), (context) => {
   const { primary, accent, accentLight, paper } = context;
   const gold = getGoldColors(context);
   const tree = drawBodhiTree(context, { size: 24, ...gold });
-  const rays = repeatAround(context, 60, fillPath('M0 0L-3-110H3Z', mixColors(primary, paper, 0.1)));
+  const rays = repeatAround(context, 60, fillPath('M-.25-14L0-50L.25-14Z', mixColors(primary, accent, 0.55)));
   return [
     fillPath(tracePageRect(5) + OPENING, primary),
     context.clipToPath(
@@ -44,7 +44,7 @@ export const deekshabhoomi = createFrame(createInsets({ sides: 19, top: 16.5, bo
     ]),
     placeAt(
       { x: CENTRE_X, y: GROUND_Y },
-      drawDeekshabhoomi(context, { size: 30.4, fill: paper, detail: accent, outline: primary }),
+      drawDeekshabhoomi(context, { size: 29.8, fill: paper, detail: accent, outline: primary }),
     ),
     drawBar({ inset: 5.9, top: GROUND_Y, bottom: 291.1, fill: defineFoil(context) }),
   ];

@@ -1,9 +1,9 @@
-import { mixColors, type DrawContext } from '../../motifs/context';
+import type { DrawContext } from '../../motifs/context';
 import { getPolarPoint, traceDiamond } from '../../motifs/geometry';
 import { drawNarrowLeaf } from '../../motifs/leaf';
 import { drawLotusBud } from '../../motifs/lotus';
 import { drawBeadRing } from '../../motifs/repeat';
-import { getBloomColors, getSolidColors } from '../../motifs/style';
+import { getBloomColors, getSolidColors, type MotifColors } from '../../motifs/style';
 import {
   drawBeads,
   drawCircle,
@@ -27,21 +27,24 @@ import {
 const SWAG_WIDTH = 36;
 
 /** A ruffled flower head, 2.3 mm in radius. */
-function drawMarigold(context: DrawContext, color: string): string {
-  const shade = mixColors(color, context.primary, 0.2);
+function drawFlowerHead(context: DrawContext, { fill, detail, outline }: MotifColors): string {
   return context.defineSymbol([
-    drawBeadRing({ radius: 1.8, count: 12, color: shade, diameter: 1.05 }),
-    drawCircle({ radius: 1.75, fill: color }),
-    drawBeadRing({ radius: 1.15, count: 8, color: mixColors(color, context.paper, 0.45), diameter: 0.7 }),
-    drawCircle({ radius: 0.45, fill: shade }),
+    drawBeadRing({ radius: 1.8, count: 12, color: outline, diameter: 1.1 }),
+    drawCircle({ radius: 1.8, fill }),
+    drawBeadRing({ radius: 1.15, count: 8, color: detail, diameter: 0.75 }),
+    drawCircle({ radius: 0.45, fill: outline }),
   ]);
 }
 
 /** A doorway toran: swags of marigold and jasmine with mango leaves, and long flower strings at the sides. */
-export const garlandToran = createFrame(createInsets({ sides: 23, top: 33, bottom: 20 }), (context) => {
+export const garlandToran = createFrame(createInsets({ sides: 23, top: 29, bottom: 20 }), (context) => {
   const { primary, accent, accentLight, secondary } = context;
-  const goldFlower = drawMarigold(context, accent);
-  const brightFlower = drawMarigold(context, secondary);
+  const goldFlower = drawFlowerHead(context, { fill: accentLight, detail: accent, outline: accent });
+  const brightFlower = drawFlowerHead(context, {
+    fill: context.paper,
+    detail: context.secondaryLight,
+    outline: secondary,
+  });
   const leaf = drawNarrowLeaf(context, { size: 12, ...getSolidColors(context), outline: accentLight });
   const bud = drawLotusBud(context, { size: 7, ...getBloomColors(context) });
 

@@ -1,10 +1,11 @@
-import { defineFoil, mixColors } from '../../motifs/context';
+import { defineFoil } from '../../motifs/context';
+import { traceDiamond } from '../../motifs/geometry';
 import { drawLotusRosette } from '../../motifs/lotus';
 import { drawMandala } from '../../motifs/mandala';
 import { drawBeadRow, tileAlong } from '../../motifs/repeat';
 import { drawFlourish } from '../../motifs/scroll';
 import { getGoldColors } from '../../motifs/style';
-import { fillPath, mirrorX, placeAt, strokePath } from '../../motifs/svg';
+import { fillPath, mirrorX, mirrorY, placeAt, strokePath } from '../../motifs/svg';
 import {
   createFrame,
   createInsets,
@@ -20,8 +21,13 @@ export const goldFiligree = createFrame(createInsets({ sides: 25, top: 26 }), (c
   const { primary, primaryDark, accent, accentLight } = context;
   const gold = { lineWidth: 0.15, ...getGoldColors(context) };
   const tile = [
-    mirrorX(placeAt({ x: 3, scale: 1 }, drawFlourish(context, mixColors(accent, accentLight, 0.5)))),
-    drawLotusRosette(context, { size: 4, ...gold }),
+    mirrorX(
+      context.defineSymbol(
+        mirrorY(placeAt({ x: 2.4, y: 2.7, rotation: -4, scale: 0.64 }, drawFlourish(context, accentLight))),
+      ),
+    ),
+    mirrorX(mirrorY(placeAt({ x: 30.5, y: 3.4 }, fillPath(traceDiamond(1, 1.5), accent)))),
+    drawLotusRosette(context, { size: 4.6, ...gold }),
   ];
   return [
     fillPath(
@@ -34,8 +40,8 @@ export const goldFiligree = createFrame(createInsets({ sides: 25, top: 26 }), (c
       drawBeadRow({ start: 6, end: length - 6, spacing: 1.6, color: primary, diameter: 0.7 }),
     ),
     repeatOnSides(context, 12.3, (length) =>
-      tileAlong(context, { start: 10, end: length - 10, spacing: 94 }, tile),
+      tileAlong(context, { start: 12, end: length - 12, spacing: 61 }, tile),
     ),
-    repeatInCorners(context, 15, drawMandala(context, { size: 8.4, ...gold, lineWidth: 0.1 })),
+    repeatInCorners(context, 14.8, drawMandala(context, { size: 7.9, ...gold, lineWidth: 0.1 })),
   ];
 });

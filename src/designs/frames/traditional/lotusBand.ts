@@ -39,7 +39,7 @@ function drawLotusRow(context: DrawContext, length: number): Markup {
 }
 
 /** A deep band of layered lotuses and buds, edged with gold petals, with a wheel in each corner. */
-export const lotusBand = createFrame(createInsets({ sides: 25 }), (context) => {
+export const lotusBand = createFrame(createInsets({ sides: 25, top: 26 }), (context) => {
   const { primary, accent, paper } = context;
   const uprightRow = context.defineSymbol(drawLotusRow(context, PAGE_WIDTH_MM));
   return [
@@ -47,17 +47,17 @@ export const lotusBand = createFrame(createInsets({ sides: 25 }), (context) => {
     drawRule({ inset: 5.9, color: accent, width: 0.35 }),
     drawBand({ outer: 17.9, inner: 19.3, fill: defineFoil(context) }),
     drawBeadRule(context, { inset: 18.6, color: primary, diameter: 0.6, spacing: 1.4 }),
-    drawPetalRule(context, { inset: 19.7, size: 2.3, fill: accent, detail: paper, outline: 'none' }),
+    drawPetalRule(context, { inset: 19.7, size: 1.7, fill: accent, detail: paper, outline: 'none' }),
     [BAND_CENTRE, PAGE_HEIGHT_MM - BAND_CENTRE].map((y) => placeAt({ y }, uprightRow)),
     mirrorLeftToRight(
       context,
       placeAt({ x: BAND_CENTRE, rotation: 90 }, drawLotusRow(context, PAGE_HEIGHT_MM)),
     ),
-    repeatInCorners(context, 13.5, [
-      drawRect({ x: -8.5, y: -8.5, width: 17, height: 17, fill: primary }),
-      drawRect({ x: -7.7, y: -7.7, width: 15.4, height: 15.4, fill: accent }),
-      repeatAround(context, 4, drawCircle({ x: 6.3, y: 6.3, radius: 0.65, fill: primary })),
-      drawWheelMedallion(context, 7.4),
+    repeatInCorners(context, 13.2, [
+      drawRect({ x: -8.2, y: -8.2, width: 16.4, height: 16.4, fill: primary }),
+      drawRect({ x: -7.45, y: -7.45, width: 14.9, height: 14.9, fill: accent }),
+      repeatAround(context, 4, drawCircle({ x: 6.15, y: 6.15, radius: 0.6, fill: primary })),
+      drawWheelMedallion(context, 7.2),
     ]),
   ];
 });

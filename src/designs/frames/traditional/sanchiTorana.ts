@@ -2,7 +2,7 @@ import type { DrawContext } from '../../motifs/context';
 import { formatPath, sampleSpiral, traceSpline } from '../../motifs/geometry';
 import { drawBodhiLeaf } from '../../motifs/leaf';
 import { drawLotus, drawLotusRosette } from '../../motifs/lotus';
-import { drawBeadRing, repeatDown } from '../../motifs/repeat';
+import { drawBeadRing, repeatAround, repeatDown } from '../../motifs/repeat';
 import { getGoldColors } from '../../motifs/style';
 import {
   applyPaint,
@@ -19,7 +19,7 @@ import {
 import { drawWheel, drawWheelMedallion } from '../../motifs/wheel';
 import { CENTRE_X, createFrame, createInsets, drawBar, mirrorLeftToRight, repeatAcross } from '../page';
 
-const PILLAR_X = 17.4;
+const PILLAR_X = 17;
 const BEAM_HALF_SPAN = 83;
 const BEAM_RISE = 3;
 
@@ -62,22 +62,25 @@ function drawPillar(context: DrawContext): Markup {
       drawPath(
         'M-3.8 37C-5.4 39-4 42-5 44H5C4 42 5.4 39 3.8 37ZM-2.3 37Q-3.2 40-2.9 44M-.8 37L-1 44M.8 37L1 44M2.3 37Q3.2 40 2.9 44',
       ),
-      drawPath('M-5.6 33.4H5.6V35.4H-5.6ZM-4.7 35.4H4.7V37H-4.7ZM-5 44H5V45.4H-5Z'),
+      drawPath('M-5.1 33.4H5.1V35.4H-5.1ZM-4.7 35.4H4.7V37H-4.7ZM-5 44H5V45.4H-5Z'),
     ]),
   ];
 }
 
 /** The vedika: thick posts, three lens-shaped crossbars and a rounded coping. */
 function drawVedika(context: DrawContext): Markup {
-  const { primary, primaryLight, accent, accentLight } = context;
+  const { primary, accent, accentLight } = context;
+  const crossbar = fillPath('M-3-.8Q0-1.8 3-.8V.8Q0 1.8-3 .8Z', accentLight);
   return [
-    [280.8, 283.9, 287].map((top) => [
-      drawBar({ inset: 8, top, bottom: top + 2.5, fill: accent }),
-      drawBar({ inset: 8, top: top + 0.4, bottom: top + 1.1, fill: accentLight }),
-    ]),
+    drawBar({ inset: 8, top: 280, bottom: 290, fill: context.primaryDark }),
+    repeatAcross(
+      context,
+      { inset: 8.94, y: 285.1, spacing: 10.6 },
+      [-3.1, 0, 3.1].map((y) => placeAt({ y }, crossbar)),
+    ),
     repeatAcross(context, { inset: 3.6, y: 280, spacing: 10.6 }, [
-      drawRect({ x: -2.8, y: 0, width: 5.6, height: 10.4, fill: primary }),
-      drawRect({ x: -1.2, y: 0, width: 2.4, height: 10.4, fill: primaryLight }),
+      drawRect({ x: -2.8, y: 0, width: 5.6, height: 10.4, fill: accent, stroke: primary, strokeWidth: 0.3 }),
+      strokePath('M-1.2 0V10.4M1.2 0V10.4', primary, 0.2),
       drawCircle({ y: 5.1, radius: 1.9, fill: primary, stroke: accentLight, strokeWidth: 0.25 }),
       placeAt({ y: 5.1 }, drawBeadRing({ radius: 1, count: 8, color: accentLight, diameter: 0.6 })),
     ]),
@@ -91,15 +94,14 @@ function drawVedika(context: DrawContext): Markup {
 export const sanchiTorana = createFrame(createInsets({ sides: 25, top: 36, bottom: 23 }), (context) => {
   const gold = { lineWidth: 0.12, ...getGoldColors(context) };
   const lotus = placeAt({ y: 1.6 }, drawLotus(context, { size: 3.7, ...gold }));
-  const stupa = [
-    fillPath(
-      'M-2.2 1A2.2 2.1 0 0 1 2.2 1ZM-2.8 1.3H2.8V2H-2.8ZM-.5-1H.5V-1.6H-.5ZM-1-1.8Q0-2.6 1-1.8Z',
-      context.accentLight,
-    ),
+  const flower = [
+    repeatAround(context, 8, fillPath('M0-.7C-.7-1.2-.5-1.7 0-2.2C.5-1.7 .7-1.2 0-.7Z', context.accentLight)),
+    drawCircle({ radius: 0.5, fill: context.accent }),
+    mirrorX(fillPath('M2.5 0L4.3-1V1Z', context.accent)),
   ];
   const beams = [
     { y: 13.8, carving: lotus },
-    { y: 22.1, carving: stupa },
+    { y: 22.1, carving: flower },
     { y: 30.4, carving: lotus },
   ];
   return [
@@ -116,7 +118,7 @@ export const sanchiTorana = createFrame(createInsets({ sides: 25, top: 36, botto
         placeAt({ x: PILLAR_X, y }, drawLotusRosette(context, { size: 2.5, ...gold })),
       ),
     ]),
-    placeAt({ x: CENTRE_X, y: 13.8 }, drawWheelMedallion(context, 8.4)),
+    placeAt({ x: CENTRE_X, y: 17.7 }, drawWheelMedallion(context, 12.2)),
     drawVedika(context),
   ];
 });
