@@ -66,6 +66,8 @@ function parseClock([hourText, minuteText]: Draft): { hour: number; minute: numb
 }
 
 export function parseTimeDraft(draft: Draft): FieldContent {
+  // A day period cannot be deselected, so clearing both numbers clears the field.
+  if (isBlank(draft[0]) && isBlank(draft[1])) return { value: '' };
   const clock = parseClock(draft);
   if (!clock) return toContent(draft, null);
   const period = DAY_PERIODS.find((candidate) => candidate === draft[2]);

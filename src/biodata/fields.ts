@@ -1,6 +1,6 @@
 import type { Language } from '../i18n/language';
 import { FIELD_LABELS } from '../i18n/words/fieldLabels';
-import type { FieldKey, FieldType, NewField, Section } from './model';
+import type { Field, FieldContent, FieldKey, FieldType, NewField, Section } from './model';
 
 /** Declaration order is the order of suggestions under "Add field". */
 const FIELD_DEFINITIONS: Record<FieldKey, { section: Section; type: FieldType }> = {
@@ -93,4 +93,14 @@ export function getTypedText(field: NewField): string {
 
 export function replaceTypedText<AnyField extends NewField>(field: AnyField, text: string): AnyField {
   return field.type === 'picker' ? { ...field, detail: text } : { ...field, value: text };
+}
+
+/** Returns `field` with `content` in place of all of its previous content. */
+export function replaceContent(field: Field, content: FieldContent): Field {
+  const { id, section, key, label, type, hidden } = field;
+  return { id, section, key, ...(label === undefined ? {} : { label }), type, hidden, ...content };
+}
+
+export function isFieldFilled({ value, detail, usesDefault }: NewField): boolean {
+  return Boolean(usesDefault || value.trim() || detail?.trim());
 }

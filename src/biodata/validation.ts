@@ -18,12 +18,13 @@ import { exceedsLength, normalizeText } from './text';
 export type FieldProblemCode =
   DraftProblem | 'nameEmpty' | 'tooLong' | 'phoneInvalid' | 'dateInFuture' | 'tooYoung' | 'tooOld';
 export type LabelProblemCode = 'labelEmpty' | 'labelTooLong' | 'labelRepeated';
+export type HeaderProblemCode = 'headerLineTooLong' | 'titleTooLong';
 
 /** Something that blocks export. Nothing blocks saving. */
 export type Problem =
   | { kind: 'field'; fieldId: string; code: FieldProblemCode }
   | { kind: 'name'; code: 'nameRemoved' }
-  | { kind: 'header'; code: 'titleTooLong' | 'headerLineTooLong' };
+  | { kind: 'header'; code: HeaderProblemCode };
 
 /** Joi's own messages can quote the value, so every rule reports a code instead. */
 function createRule(
@@ -82,6 +83,17 @@ export function validateLabel(
   return findErrorCode(labelSchema, label, { existingLabels });
 }
 
+export function validateHeader(
+  header: Pick<Biodata, 'headerLineKey' | 'customHeaderLine' | 'titleLine'>,
+): HeaderProblemCode[] {
+  const codes: HeaderProblemCode[] = [];
+  if (header.headerLineKey === 'custom' && exceedsLength(header.customHeaderLine, MAX_HEADER_LINE_LENGTH)) {
+    codes.push('headerLineTooLong');
+  }
+  if (exceedsLength(header.titleLine ?? '', MAX_TITLE_LINE_LENGTH)) codes.push('titleTooLong');
+  return codes;
+}
+
 export function validateBiodata(biodata: Biodata, today: IsoDate): Problem[] {
   const problems: Problem[] = [];
   if (!biodata.fields.some((field) => field.key === 'name' && !field.hidden)) {
@@ -91,11 +103,6 @@ export function validateBiodata(biodata: Biodata, today: IsoDate): Problem[] {
     const code = validateField(field, today);
     if (code) problems.push({ kind: 'field', fieldId: field.id, code });
   }
-  if (biodata.headerLineKey === 'custom' && exceedsLength(biodata.customHeaderLine, MAX_HEADER_LINE_LENGTH)) {
-    problems.push({ kind: 'header', code: 'headerLineTooLong' });
-  }
-  if (exceedsLength(biodata.titleLine ?? '', MAX_TITLE_LINE_LENGTH)) {
-    problems.push({ kind: 'header', code: 'titleTooLong' });
-  }
+  for (const code of validateHeader(biodata)) problems.push({ kind: 'header', code });
   return problems;
 }

@@ -20,6 +20,10 @@ const editSlice = createSlice({
       const index = findFieldIndex(biodata, field.id);
       if (index !== -1) biodata.fields[index] = field;
     },
+    fieldVisibilityChanged(biodata, { payload }: PayloadAction<{ fieldId: string; hidden: boolean }>) {
+      const field = biodata.fields[findFieldIndex(biodata, payload.fieldId)];
+      if (field) field.hidden = payload.hidden;
+    },
     fieldSplit(biodata, { payload }: PayloadAction<{ fieldId: string; parts: Field[] }>) {
       const index = findFieldIndex(biodata, payload.fieldId);
       if (index !== -1) biodata.fields.splice(index, 1, ...payload.parts);
@@ -50,8 +54,15 @@ function findFieldIndex(draft: Biodata, fieldId: string): number {
   return (original(draft) ?? draft).fields.findIndex(({ id }) => id === fieldId);
 }
 
-export const { optionsChanged, fieldChanged, fieldSplit, fieldAdded, fieldRemoved, fieldMoved } =
-  editSlice.actions;
+export const {
+  optionsChanged,
+  fieldChanged,
+  fieldVisibilityChanged,
+  fieldSplit,
+  fieldAdded,
+  fieldRemoved,
+  fieldMoved,
+} = editSlice.actions;
 
 export type Edit = ReturnType<(typeof editSlice.actions)[keyof typeof editSlice.actions]>;
 

@@ -29,12 +29,12 @@ export const settingsSlice = createSlice({
 
 const { settingsChanged } = settingsSlice.actions;
 
-/** Applies `changes` at once, and rejects if they could not be stored. */
+/** Never rejects: a setting that cannot be stored still applies until the app restarts. */
 export function updateSettings(changes: Partial<Settings>): AppThunk {
-  return async (dispatch, _getState, { records }) => {
+  return async (dispatch, _getState, { records, monitor }) => {
     dispatch(settingsChanged(changes));
     for (const [name, value] of Object.entries(changes)) {
-      await records.write(KEY_PREFIX + name, JSON.stringify(value));
+      await records.write(KEY_PREFIX + name, JSON.stringify(value)).catch(monitor.reportError);
     }
   };
 }
@@ -55,8 +55,14 @@ export function loadSettings(): AppThunk {
     );
     const settings = v.parse(settingsSchema, Object.fromEntries(entries));
     dispatch(settingsChanged(settings));
-    if (settings.installId === '')
-      dispatch(updateSettings({ installId: device.createId() })).catch(monitor.reportError);
+    if (settings.installId === '') void dispatch(updateSettings({ installId: device.createId() }));
     monitor.startReporting(getState().settings.installId);
+  };
+}
+
+export function suggestBackupOnce(): AppThunk {
+  return async (dispatch, getState) => {
+    if (getState().settings.backupSuggestion === 'waiting')
+      await dispatch(updateSettings({ backupSuggestion: 'due' }));
   };
 }

@@ -2,7 +2,6 @@ import type { Localized } from '../language';
 
 export const PAGE_WORDS = {
   defaultTitle: { mr: 'बौद्ध विवाह बायोडाटा', hi: 'बौद्ध विवाह बायोडाटा', en: 'Buddhist Marriage Biodata' },
-  alternativeTitle: { mr: 'परिचय पत्र', hi: 'वैवाहिक परिचय पत्र', en: 'Marriage Biodata' },
   fileNameSuffix: { mr: 'बायोडाटा', hi: 'बायोडाटा', en: 'Biodata' },
   defaultReligion: { mr: 'बौद्ध', hi: 'बौद्ध', en: 'Buddhist' },
   dateWithAge: { mr: '{date} (वय {age} वर्षे)', hi: '{date} (उम्र {age} वर्ष)', en: '{date} ({age} years)' },

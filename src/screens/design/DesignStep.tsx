@@ -1,0 +1,90 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, PixelRatio, StyleSheet, View, type ViewToken } from 'react-native';
+import { DESIGNS } from '../../designs/catalogue';
+import { DESIGN_CATEGORIES, type Design } from '../../designs/design';
+import { DESIGN, DESIGN_FILTERS } from '../../i18n/messages/design';
+import { EDITOR } from '../../i18n/messages/editor';
+import { useSheet } from '../../sheet/useSheet';
+import { ChoiceChips } from '../../ui/Chip';
+import { COLUMN_STYLE } from '../../ui/Screen';
+import { useTranslate } from '../../ui/translation';
+import { useHost } from '../shared/appContext';
+import { Offscreen } from '../shared/Offscreen';
+import { RetryNotice } from '../shared/RetryNotice';
+import { useContentLoader } from '../shared/useContentLoader';
+import { useDocument } from '../shared/useDocument';
+import { DesignTile } from './DesignTile';
+import { useThumbnails } from './useThumbnails';
+
+const FILTERS = ['all', ...DESIGN_CATEGORIES] as const;
+type Filter = (typeof FILTERS)[number];
+
+const THUMBNAIL_WIDTH_PX = PixelRatio.get() > 2 ? 420 : 320;
+/** Thumbnails rendered beyond the last visible one, ready for the next scroll. */
+const PREFETCH_COUNT = 4;
+const INITIAL_RANGE = { firstIndex: 0, lastIndex: 3 };
+
+function DesignGallery(): ReactElement {
+  const translate = useTranslate();
+  const [filter, setFilter] = useState<Filter>('all');
+  const [{ firstIndex, lastIndex }, setVisibleRange] = useState(INITIAL_RANGE);
+  const designs = useMemo(
+    () => DESIGNS.filter(({ category }) => filter === 'all' || category === filter),
+    [filter],
+  );
+  const requestedIds = designs.slice(firstIndex, lastIndex + 1 + PREFETCH_COUNT).map(({ id }) => id);
+  const { sheet, view } = useSheet(useHost().SheetFrame, translate(EDITOR.page));
+  const thumbnails = useThumbnails(sheet, useContentLoader(useDocument()), requestedIds, THUMBNAIL_WIDTH_PX);
+
+  const trackVisibleRange = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    const indexes = viewableItems.map(({ index }) => index ?? 0);
+    if (indexes.length > 0)
+      setVisibleRange({ firstIndex: Math.min(...indexes), lastIndex: Math.max(...indexes) });
+  }, []);
+
+  function selectFilter(selected: Filter): void {
+    setFilter(selected);
+    setVisibleRange(INITIAL_RANGE);
+  }
+
+  return (
+    <>
+      {thumbnails.hasFailed && (
+        <RetryNotice message={translate(EDITOR.pageFailed)} onRetry={thumbnails.retry} />
+      )}
+      <View style={styles.filters}>
+        <ChoiceChips
+          testIDPrefix="filter"
+          label={translate(DESIGN.filter)}
+          values={FILTERS}
+          selectedValue={filter}
+          getLabel={(value) => translate(DESIGN_FILTERS[value])}
+          onSelect={selectFilter}
+        />
+      </View>
+      <FlatList<Design>
+        key={filter}
+        testID="gallery"
+        data={designs}
+        extraData={thumbnails.dataUris}
+        numColumns={2}
+        initialNumToRender={3}
+        renderItem={({ item }) => <DesignTile design={item} dataUri={thumbnails.dataUris[item.id]} />}
+        onViewableItemsChanged={trackVisibleRange}
+        contentContainerStyle={styles.gallery}
+      />
+      <Offscreen>{view}</Offscreen>
+    </>
+  );
+}
+
+/** A tab stays mounted after it is left, so the gallery is dropped then, or it would redraw on each keystroke. */
+export default function DesignStep(): ReactElement | null {
+  return useIsFocused() ? <DesignGallery /> : null;
+}
+
+const styles = StyleSheet.create({
+  filters: { ...COLUMN_STYLE, paddingHorizontal: 12, paddingTop: 8, paddingBottom: 4 },
+  gallery: { ...COLUMN_STYLE, paddingHorizontal: 8, paddingBottom: 8 },
+});

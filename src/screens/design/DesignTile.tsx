@@ -1,0 +1,50 @@
+import { memo, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import type { Design } from '../../designs/design';
+import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from '../../designs/frame';
+import { DESIGN } from '../../i18n/messages/design';
+import { optionsChanged } from '../../store/edits';
+import { Tile } from '../../ui/Tile';
+import { useTranslate } from '../../ui/translation';
+import { useBiodata, useEditDispatch } from '../shared/BiodataScope';
+
+export const DesignTile = memo(function DesignTile({
+  design,
+  dataUri,
+}: {
+  design: Design;
+  dataUri: string | undefined;
+}): ReactElement {
+  const translate = useTranslate();
+  const dispatchEdit = useEditDispatch();
+  const isSelected = useBiodata((biodata) => biodata.designId === design.id);
+  return (
+    <View style={styles.cell}>
+      <Tile
+        testID={`design-${design.id}`}
+        label={translate(design.name)}
+        hint={design.isLowInk ? translate(DESIGN.lowInk) : undefined}
+        isSelected={isSelected}
+        onPress={() => dispatchEdit(optionsChanged({ designId: design.id }))}
+        style={styles.tile}
+      >
+        <View style={[styles.page, { backgroundColor: design.palette.tint }]}>
+          {dataUri !== undefined && (
+            <Image
+              testID="thumbnail"
+              source={{ uri: dataUri }}
+              fadeDuration={0}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </View>
+      </Tile>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { width: '50%', padding: 4 },
+  tile: { flexGrow: 1 },
+  page: { width: '100%', aspectRatio: PAGE_WIDTH_MM / PAGE_HEIGHT_MM },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { EDITOR } from '../../i18n/messages/editor';
+import { selectIsSaved } from '../../store/selectors';
+import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
+import { useTranslate } from '../../ui/translation';
+import { useAppSelector } from '../shared/appContext';
+import { useBiodataId } from '../shared/BiodataScope';
+
+export function SaveStatus(): ReactElement {
+  const translate = useTranslate();
+  const id = useBiodataId();
+  const isSaved = useAppSelector((state) => selectIsSaved(state, id));
+  // The no-break space keeps the line's height, so that the title does not jump while typing.
+  return (
+    <Text
+      testID="save-status"
+      aria-live="polite"
+      variant="caption"
+      color="onAppBar"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+    >
+      {isSaved ? translate(EDITOR.saved) : '\u00A0'}
+    </Text>
+  );
+}

@@ -1,0 +1,87 @@
+import { memo, useState, type ReactElement } from 'react';
+import Sortable from 'react-native-sortables';
+import { shallowEqual } from 'react-redux';
+import { isFieldFilled } from '../../biodata/fields';
+import type { Biodata, Field, Section } from '../../biodata/model';
+import { FORM } from '../../i18n/messages/form';
+import { SECTION_HEADINGS } from '../../i18n/words/page';
+import { fieldMoved } from '../../store/edits';
+import { Button } from '../../ui/Button';
+import { Expander } from '../../ui/Expander';
+import { PlusIcon } from '../../ui/icons';
+import { Block } from '../../ui/Screen';
+import { useTranslate } from '../../ui/translation';
+import { useAppSelector } from '../shared/appContext';
+import { useBiodata, useEditDispatch } from '../shared/BiodataScope';
+import { AddFieldDialog } from './AddFieldDialog';
+import { FieldRow } from './FieldRow';
+import { useFormServices } from './formContext';
+
+function renderRow({ item: fieldId }: { item: string }): ReactElement {
+  return <FieldRow fieldId={fieldId} />;
+}
+
+export const FormSection = memo(function FormSection({ section }: { section: Section }): ReactElement {
+  const translate = useTranslate();
+  const dispatchEdit = useEditDispatch();
+  const { scrollRef } = useFormServices();
+  const [isExpanded, setIsExpanded] = useState(section === 'personal');
+  const [isAdding, setIsAdding] = useState(false);
+
+  const listFields = (biodata: Biodata): Field[] =>
+    biodata.fields.filter((field) => field.section === section);
+  const language = useBiodata((biodata) => biodata.language);
+  const fieldIds = useBiodata((biodata) => listFields(biodata).map(({ id }) => id), shallowEqual);
+  // Only a collapsed section counts its fields, so that typing does not render the section.
+  const filledCount = useBiodata((biodata) =>
+    isExpanded ? null : listFields(biodata).filter(isFieldFilled).length,
+  );
+  const hasFocusRequest = useAppSelector(
+    ({ form }) => form.focusFieldId !== null && fieldIds.includes(form.focusFieldId),
+  );
+  if (hasFocusRequest && !isExpanded) setIsExpanded(true);
+
+  return (
+    <>
+      <Expander
+        testID={`section-${section}`}
+        label={SECTION_HEADINGS[section][language]}
+        hint={
+          filledCount === null
+            ? undefined
+            : translate(FORM.filledCount, { filledCount, count: fieldIds.length })
+        }
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <>
+          <Sortable.Grid
+            data={fieldIds}
+            renderItem={renderRow}
+            onDragEnd={({ key, toIndex }) => dispatchEdit(fieldMoved({ fieldId: key, toIndex }))}
+            scrollableRef={scrollRef}
+            columns={1}
+            customHandle
+            dragActivationDelay={0}
+            overDrag="vertical"
+            activeItemScale={1}
+            itemEntering={null}
+            itemExiting={null}
+            itemsLayoutTransitionMode="reorder"
+          />
+          <Block>
+            <Button
+              testID={`add-field-${section}`}
+              mode="tonal"
+              icon={PlusIcon}
+              label={translate(FORM.addField)}
+              onPress={() => setIsAdding(true)}
+            />
+          </Block>
+        </>
+      )}
+      {isAdding && <AddFieldDialog initialSection={section} onClose={() => setIsAdding(false)} />}
+    </>
+  );
+});

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Omission } from '../../biodata/omissions';
+import { COMMON } from '../../i18n/messages/common';
+import { PREVIEW } from '../../i18n/messages/preview';
+import { Button } from '../../ui/Button';
+import { PrinterIcon, ShareIcon } from '../../ui/icons';
+import { BottomBar } from '../../ui/Screen';
+import { useTranslate } from '../../ui/translation';
+import type { Step } from '../shared/paths';
+import { ProblemsDialog } from '../shared/ProblemsDialog';
+import { useValidation } from '../shared/useValidation';
+import { SaveButton } from './SaveButton';
+import { ShareDialog } from './ShareDialog';
+import type { Exporter } from './useExporter';
+import { WordDialog } from './WordDialog';
+
+interface Props {
+  exporter: Exporter;
+  pageCount: number | undefined;
+  omissions: readonly Omission[];
+  onChangeOmissions(omissions: readonly Omission[]): void;
+  onOpenStep(step: Step): void;
+}
+
+export function ExportBar({ onOpenStep, ...shareProps }: Props): ReactElement {
+  const { exporter, onChangeOmissions } = shareProps;
+  const translate = useTranslate();
+  const { problems, checkBiodata, clearProblems } = useValidation();
+  const [openDialog, setOpenDialog] = useState<'word' | 'share' | null>(null);
+  const { runningTask } = exporter;
+
+  function requireValid(action: () => void): () => void {
+    return () => {
+      if (checkBiodata()) action();
+    };
+  }
+
+  function closeDialog(): void {
+    setOpenDialog(null);
+    onChangeOmissions([]);
+  }
+
+  return (
+    <>
+      <BottomBar>
+        <View style={styles.row}>
+          <SaveButton
+            testID="save-pdf"
+            label={PREVIEW.savePdf}
+            hint={PREVIEW.savePdfHint}
+            isBusy={runningTask === 'save.pdf'}
+            onPress={requireValid(() => exporter.saveAs('pdf'))}
+          />
+          <SaveButton
+            testID="save-jpg"
+            label={PREVIEW.saveJpg}
+            hint={PREVIEW.saveJpgHint}
+            isBusy={runningTask === 'save.jpg'}
+            onPress={requireValid(() => exporter.saveAs('jpg'))}
+          />
+          <SaveButton
+            testID="save-word"
+            label={PREVIEW.saveWord}
+            hint={PREVIEW.saveWordHint}
+            isBusy={runningTask === 'save.docx' || runningTask === 'save.doc'}
+            onPress={requireValid(() => setOpenDialog('word'))}
+          />
+        </View>
+        <View style={styles.row}>
+          <Button
+            testID="print"
+            mode="text"
+            icon={PrinterIcon}
+            label={translate(PREVIEW.print)}
+            isBusy={runningTask === 'print'}
+            onPress={requireValid(exporter.printPages)}
+            style={styles.print}
+          />
+          <Button
+            testID="share"
+            icon={ShareIcon}
+            label={translate(COMMON.share)}
+            onPress={requireValid(() => setOpenDialog('share'))}
+            style={styles.share}
+          />
+        </View>
+      </BottomBar>
+      {problems.length > 0 && (
+        <ProblemsDialog problems={problems} onOpenStep={onOpenStep} onClose={clearProblems} />
+      )}
+      {openDialog === 'word' && <WordDialog onSelect={exporter.saveAs} onClose={closeDialog} />}
+      {openDialog === 'share' && <ShareDialog {...shareProps} onClose={closeDialog} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  print: { flexGrow: 1 },
+  share: { flexGrow: 4 },
+});

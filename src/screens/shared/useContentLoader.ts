@@ -1,0 +1,26 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
+import { useCallback, useMemo } from 'react';
+import type { BiodataDocument } from '../../biodata/document';
+import { loadPictures, toSheetContent, type PictureReferences } from '../../export/sheetContent';
+import type { SheetContent } from '../../sheet/content';
+import { useHost } from './appContext';
+
+/** Returns a function that resolves to `biodataDocument` with its pictures, which are read once. */
+export function useContentLoader(biodataDocument: BiodataDocument): () => Promise<SheetContent> {
+  const { photos } = useHost();
+  const loadPicturesOnce = useMemo(
+    () => lruMemoize((references: PictureReferences) => loadPictures(references, photos), isEqual),
+    [photos],
+  );
+
+  return useCallback(async () => {
+    const { emblems, photoUri } = biodataDocument;
+    try {
+      return toSheetContent(biodataDocument, await loadPicturesOnce({ emblems, photoUri }));
+    } catch (error) {
+      loadPicturesOnce.clearCache();
+      throw error;
+    }
+  }, [biodataDocument, loadPicturesOnce]);
+}
