@@ -1,10 +1,10 @@
 import type { Ornament } from './frame';
 import { renderMarkup, type DrawContext } from './motifs/context';
+import { drawFlower } from './motifs/flower';
 import { formatPath, traceDiamond } from './motifs/geometry';
 import { drawBodhiLeaf } from './motifs/leaf';
 import { drawLotus, drawLotusRosette } from './motifs/lotus';
 import { drawPanchsheelStripes } from './motifs/panchsheel';
-import { repeatAround } from './motifs/repeat';
 import { drawFlourish, drawLeaflets } from './motifs/scroll';
 import { getLineColors, getSolidColors } from './motifs/style';
 import {
@@ -97,7 +97,6 @@ export const ORNAMENTS = {
   /** Two sprays of paired leaves on both sides of a lotus rosette. */
   garlandDivider: createDivider((context) => {
     const leaves = drawLeaflets(
-      context,
       context.accent,
       mapRange(8, (index) => ({ x: 4 + index * 3, rotation: -22, scale: 0.9 - index * 0.05 })),
     );
@@ -138,10 +137,7 @@ export const ORNAMENTS = {
     fillPath(traceDiamond(1.2), primary),
   ]),
   /** An eight-petalled flower. */
-  flowerBullet: createBullet((context) => [
-    repeatAround(context, 8, fillPath('M0-.8C-.7-1.3-.5-1.9 0-2.4C.5-1.9 .7-1.3 0-.8Z', context.primary)),
-    drawCircle({ radius: 0.6, fill: context.accent }),
-  ]),
+  flowerBullet: createBullet((context) => drawFlower(context, { radius: 2.4, color: context.primary })),
 } satisfies Record<string, Ornament>;
 
 export type OrnamentId = keyof typeof ORNAMENTS;

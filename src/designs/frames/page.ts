@@ -1,7 +1,7 @@
 import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM, type Frame, type Insets } from '../frame';
 import { renderMarkup, type DrawContext } from '../motifs/context';
 import { formatPath } from '../motifs/geometry';
-import { drawLotusPetal } from '../motifs/lotus';
+import { drawPetalMoulding } from '../motifs/lotus';
 import { drawBeadRow, repeatAlong } from '../motifs/repeat';
 import type { MotifStyle } from '../motifs/style';
 import {
@@ -121,10 +121,9 @@ export function drawPetalRule(
   context: DrawContext,
   { inset, ...style }: MotifStyle & { inset: number },
 ): Markup {
-  const petal = placeAt({ scaleY: -1 }, drawLotusPetal(context, style));
-  const margin = style.size * 0.5;
+  const margin = style.size / 2;
   return repeatOnSides(context, inset, (length) =>
-    repeatAlong(context, { start: margin, end: length - margin, spacing: style.size * 1.12 }, petal),
+    drawPetalMoulding(context, { start: margin, end: length - margin, ...style }),
   );
 }
 

@@ -1,4 +1,4 @@
-import { formatNumber, mapRange } from './svg';
+import { formatNumber, mapRange, type Placement } from './svg';
 
 export interface Point {
   x: number;
@@ -85,4 +85,33 @@ export function traceCircle(radius: number): string {
 
 export function traceDiamond(halfWidth: number, halfHeight = halfWidth): string {
   return formatPath`M${-halfWidth} 0L0 ${-halfHeight}L${halfWidth} 0L0 ${halfHeight}Z`;
+}
+
+const COORDINATE_PAIR = /(-?[\d.]+)(?: |(?=-))(-?[\d.]+) ?/g;
+
+/**
+ * Returns one path that holds a copy of `pathData` at each placement. It renders much faster than an
+ * element for each copy, but the copies cannot hide each other.
+ * `pathData` may use only the absolute commands M, L, C, Q and Z.
+ */
+export function traceCopies(pathData: string, placements: readonly Placement[]): string {
+  const copies = placements.map(
+    ({ x = 0, y = 0, rotation = 0, scale = 1, scaleX = scale, scaleY = scale }) => {
+      const { x: cosine, y: sine } = getPolarPoint(1, rotation);
+      return pathData.replace(COORDINATE_PAIR, (_match, sourceX: string, sourceY: string) => {
+        const scaledX = Number(sourceX) * scaleX;
+        const scaledY = Number(sourceY) * scaleY;
+        return formatPath`${x + scaledX * cosine - scaledY * sine} ${y + scaledX * sine + scaledY * cosine} `;
+      });
+    },
+  );
+  return copies.join('');
+}
+
+/** `traceCopies` with `count` copies rotated evenly about the origin. */
+export function traceRing(pathData: string, count: number): string {
+  return traceCopies(
+    pathData,
+    mapRange(count, (index) => ({ rotation: (index * 360) / count })),
+  );
 }

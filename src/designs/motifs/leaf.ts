@@ -14,8 +14,8 @@ export function drawBodhiLeaf(context: DrawContext, style: MotifStyle): string {
   return defineMotif(context, style, [
     fillPath(outline, fill),
     fillPath(BODHI_RIGHT_EDGE, detail),
-    context.defineSymbol(strokePath(`${outline}M0-3V-74`)),
-    mirrorX(context.defineSymbol(strokePath(BODHI_VEINS, undefined, veinWidth))),
+    strokePath(`${outline}M0-3V-74`),
+    mirrorX(strokePath(BODHI_VEINS, undefined, veinWidth)),
   ]);
 }
 

@@ -11,3 +11,16 @@ export function drawPanchsheelStripes(box: Box, outline: string): Markup {
     drawRect({ ...box, stroke: outline, strokeWidth: 0.18 }),
   ];
 }
+
+/** The flag: the five stripes, then a sixth that stacks all five colours. */
+export function drawPanchsheelFlag(box: Box, outline: string): Markup {
+  const colorCount = PANCHSHEEL_COLORS.length;
+  const width = box.width / (colorCount + 1);
+  const height = box.height / colorCount;
+  const x = box.x + colorCount * width;
+  return [
+    PANCHSHEEL_COLORS.map((fill, index) => drawRect({ x, y: box.y + index * height, width, height, fill })),
+    drawPanchsheelStripes({ ...box, width: colorCount * width }, 'none'),
+    drawRect({ ...box, stroke: outline, strokeWidth: 0.18 }),
+  ];
+}

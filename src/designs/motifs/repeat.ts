@@ -14,7 +14,6 @@ function divideSpan({ start = 0, end, spacing }: Span): { start: number; count: 
   return { start, count, step: (end - start) / count };
 }
 
-/** Repeats in nested groups, so the markup grows with the square root of `count`. */
 function repeatSymbol(
   { defineSymbol }: DrawContext,
   count: number,
@@ -22,28 +21,20 @@ function repeatSymbol(
   motif: Markup,
 ): Markup {
   const symbol = defineSymbol(motif);
-  const groupSize = Math.floor(Math.sqrt(count));
-  const groupCount = Math.floor(count / groupSize);
-  const group = defineSymbol(mapRange(groupSize, (index) => placeAt(getPlacement(index), symbol)));
-  return [
-    mapRange(groupCount, (index) => placeAt(getPlacement(index * groupSize), group)),
-    mapRange(count % groupSize, (index) => placeAt(getPlacement(groupCount * groupSize + index), symbol)),
-  ];
+  return mapRange(count, (index) => placeAt(getPlacement(index), symbol));
 }
 
 /** Centres a copy of `motif` in each division of `span`. */
 export function repeatAlong(context: DrawContext, span: Span, motif: Markup): Markup {
   const { start, count, step } = divideSpan(span);
-  return placeAt(
-    { x: start + step / 2 },
-    repeatSymbol(context, count, (index) => ({ x: index * step }), motif),
-  );
+  return repeatSymbol(context, count, (index) => ({ x: start + (index + 0.5) * step }), motif);
 }
 
 /** Like `repeatAlong`, but stretches `tile` (centred, `span.spacing` wide) so that the copies join. */
 export function tileAlong(context: DrawContext, span: Span, tile: Markup): Markup {
-  const scaleX = divideSpan(span).step / span.spacing;
-  return repeatAlong(context, span, placeAt({ scaleX }, context.defineSymbol(tile)));
+  const { start, count, step } = divideSpan(span);
+  const scaleX = step / span.spacing;
+  return repeatSymbol(context, count, (index) => ({ x: start + (index + 0.5) * step, scaleX }), tile);
 }
 
 /** Rotates `count` copies of `motif` evenly about the origin. */
@@ -70,8 +61,5 @@ export function drawBeadRing(options: {
 /** Like `repeatAlong`, but down the y axis. The copies stay upright. */
 export function repeatDown(context: DrawContext, span: Span, motif: Markup): Markup {
   const { start, count, step } = divideSpan(span);
-  return placeAt(
-    { y: start + step / 2 },
-    repeatSymbol(context, count, (index) => ({ y: index * step }), motif),
-  );
+  return repeatSymbol(context, count, (index) => ({ y: start + (index + 0.5) * step }), motif);
 }

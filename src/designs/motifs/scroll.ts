@@ -1,5 +1,5 @@
 import type { DrawContext } from './context';
-import { parsePoints, sampleSpiral, traceTaperedStroke, type Spiral } from './geometry';
+import { parsePoints, sampleSpiral, traceCopies, traceTaperedStroke, type Spiral } from './geometry';
 import { drawCircle, fillPath, placeAt, strokePath, type Markup, type Placement } from './svg';
 
 interface StrokeStyle {
@@ -30,9 +30,8 @@ export function drawTendril(points: string, spiral: Spiral, { color, width }: St
 }
 
 /** Small curved leaves. At scale 1 each is 4 mm long and points along the x axis. */
-export function drawLeaflets(context: DrawContext, color: string, placements: readonly Placement[]): Markup {
-  const leaflet = context.defineSymbol(fillPath('M0 0C1-1.3 2.7-.7 4-1C3.4 .6 1.5 1.1 0 0Z', color));
-  return placements.map((placement) => placeAt(placement, leaflet));
+export function drawLeaflets(color: string, placements: readonly Placement[]): string {
+  return fillPath(traceCopies('M0 0C1-1.3 2.7-.7 4-1C3.4 .6 1.5 1.1 0 0Z', placements), color);
 }
 
 /** A leafy scroll that runs 44 mm along the x axis and stays within 4.5 mm of it. */
@@ -54,7 +53,7 @@ export function drawFlourish(context: DrawContext, color: string): string {
       { color, width: 0.5 },
     ),
     drawStem('31,2.2 34.4,1.2 37,0.2 39,0', { color, width: 0.35 }),
-    drawLeaflets(context, color, [
+    drawLeaflets(color, [
       { x: 2, y: 1.3, rotation: -48, scale: 1.1 },
       { x: 13, y: 2.8, rotation: 18, scale: 1.2 },
       { x: 15.8, y: 0, rotation: -92, scale: 0.95 },
@@ -74,7 +73,7 @@ export const LOTUS_SCROLL_WIDTH = 30;
 export function drawLotusScrollTile(context: DrawContext, color: string, flower: Markup): Markup {
   const halfWave = context.defineSymbol([
     strokePath('M0 0C3-6.4 12-6.4 15 0M10-4.5C14-2 12.4 4 7.6 3.8', color, 0.45),
-    drawLeaflets(context, color, [
+    drawLeaflets(color, [
       { x: 12, y: -3.5, rotation: -8, scale: 1.05 },
       { x: 14.2, y: -1.4, rotation: -14, scale: 0.8 },
       { x: 8, y: 3.8, rotation: 182, scale: 0.9 },

@@ -1,5 +1,5 @@
 import { mixColors, type DrawContext } from './context';
-import { applyPaint, placeAt, type Markup } from './svg';
+import { createElement, formatNumber, type Markup } from './svg';
 
 export interface MotifColors {
   fill: string;
@@ -16,14 +16,19 @@ export interface MotifStyle extends MotifColors {
 }
 
 /** Motifs are drawn in coordinates where this many units equal `MotifStyle.size`. */
-const MOTIF_UNITS = 100;
+export const MOTIF_UNITS = 100;
 
 /** Scales `shapes` from motif units to millimetres, sets their default paint and returns a `<use>`. */
 export function defineMotif(context: DrawContext, style: MotifStyle, shapes: Markup): string {
   const { size, fill, outline, lineWidth = 0.2 } = style;
   const scale = size / MOTIF_UNITS;
-  const paint = { fill, stroke: outline, strokeWidth: lineWidth / scale };
-  return context.defineSymbol(placeAt({ scale }, applyPaint(paint, shapes)));
+  const attributes = {
+    transform: `scale(${formatNumber(scale, 4)})`,
+    fill,
+    stroke: outline,
+    'stroke-width': lineWidth / scale,
+  };
+  return context.defineSymbol(createElement('g', attributes, shapes));
 }
 
 /** Outlines only, for low-ink frames. */

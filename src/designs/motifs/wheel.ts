@@ -1,5 +1,6 @@
 import type { DrawContext } from './context';
-import { drawBeadRing, repeatAround } from './repeat';
+import { traceRing } from './geometry';
+import { drawBeadRing } from './repeat';
 import { defineMotif } from './style';
 import { drawCircle, drawPath, placeAt } from './svg';
 
@@ -12,10 +13,8 @@ export function drawWheel(
 ): string {
   return defineMotif(context, { size: radius, fill: color, detail: color, outline: 'none' }, [
     drawCircle({ radius: 95, fill: 'none', stroke: color, strokeWidth: 10 }),
-    repeatAround(context, SPOKE_COUNT, [
-      drawPath('M0-12L3.3-40L.6-91H-.6L-3.3-40Z'),
-      placeAt({ rotation: 180 / SPOKE_COUNT }, drawCircle({ y: -90, radius: 4.6 })),
-    ]),
+    drawPath(traceRing('M0-12L3.3-40L0.6-91L-0.6-91L-3.3-40Z', SPOKE_COUNT)),
+    placeAt({ rotation: 180 / SPOKE_COUNT }, drawPath(traceRing('M-5-91Q0-80 5-91Z', SPOKE_COUNT))),
     drawCircle({ radius: 17 }),
   ]);
 }

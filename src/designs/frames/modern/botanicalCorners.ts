@@ -28,7 +28,6 @@ export const botanicalCorners = createFrame(createInsets({ sides: 23, top: 26 })
     strokePath('M0 0H26', accent, 0.3),
     mirrorY(
       drawLeaflets(
-        context,
         accent,
         mapRange(6, (index) => ({ x: 6 + index * 4, rotation: -24, scale: 1.25 - index * 0.09 })),
       ),

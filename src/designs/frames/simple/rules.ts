@@ -1,4 +1,5 @@
-import { drawLotus, drawLotusBud, drawLotusPetal } from '../../motifs/lotus';
+import { drawFlower } from '../../motifs/flower';
+import { drawLotus, drawLotusBud, drawPetalRow } from '../../motifs/lotus';
 import { drawPanchsheelStripes } from '../../motifs/panchsheel';
 import { drawBeadRing, drawBeadRow, repeatAlong, repeatAround } from '../../motifs/repeat';
 import { drawFlourish } from '../../motifs/scroll';
@@ -33,17 +34,14 @@ export const beadedRule = createFrame(createInsets({ sides: 17 }), (context) => 
     repeatOnSides(context, 9.2, (length) =>
       repeatAlong(context, { start: 5.4, end: length - 5.4, spacing: 6 }, beadAndReel),
     ),
-    repeatInCorners(context, 8.4, [
-      repeatAround(context, 8, fillPath('M0-1C-1-1.8-.7-2.6 0-3.3C.7-2.6 1-1.8 0-1Z', primary)),
-      drawCircle({ radius: 0.7, fill: accent }),
-    ]),
+    repeatInCorners(context, 8.4, drawFlower(context, { radius: 3.3, color: primary })),
   ];
 });
 
 /** Low ink: a lace edging of line-drawn lotus petals and dots all round the page. */
 export const petalLace = createFrame(createInsets({ sides: 18 }), (context) => {
   const { primary, accent } = context;
-  const petal = drawLotusPetal(context, { size: 5, ...getLineColors(context) });
+  const petal = drawPetalRow(context, 1, { size: 5, ...getLineColors(context) });
   const lace = [
     petal,
     drawCircle({ y: -1, radius: 0.45, fill: accent }),

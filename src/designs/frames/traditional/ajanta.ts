@@ -31,7 +31,7 @@ export const ajantaGeese = createFrame(createInsets({ sides: 24, top: 28 }), (co
   const bloom = { lineWidth: 0.15, ...getBloomColors(context) };
   const lotusPlant = context.defineSymbol([
     strokePath('M0 0Q-1-3 0-5', accent, 0.4),
-    mirrorX(drawLeaflets(context, accent, [{ rotation: -14, scale: 1.3 }])),
+    mirrorX(drawLeaflets(accent, [{ rotation: -14, scale: 1.3 }])),
     placeAt({ y: -4.6 }, drawLotus(context, { size: 6.2, ...bloom })),
   ]);
   const goose = drawGoose(context, {

@@ -1,6 +1,6 @@
 import type { DrawContext } from '../../motifs/context';
 import { formatPath } from '../../motifs/geometry';
-import { drawLotus, drawLotusPetal, drawLotusRosette } from '../../motifs/lotus';
+import { drawLotus, drawLotusRosette, drawPetalMoulding } from '../../motifs/lotus';
 import { drawMandala } from '../../motifs/mandala';
 import { drawChaityaWindow } from '../../motifs/monuments';
 import { repeatAlong, repeatDown } from '../../motifs/repeat';
@@ -97,13 +97,16 @@ export const chaityaArch = createFrame(createInsets({ sides: 21, top: 39, bottom
     drawBar({ inset: 5, top: 13, bottom: 33.4, fill: primary }),
     strokePath('M6 14.2H204M6 28H204M6 32.4H204', accent, 0.4),
     repeatAcross(context, { inset: 6.4, y: 30.2, spacing: 4 }, railing),
-    repeatAcross(
-      context,
-      { inset: 17, y: 33.4, spacing: 2.8 },
-      placeAt(
-        { scaleY: -1 },
-        drawLotusPetal(context, { size: 2.5, fill: accent, detail: paper, outline: 'none' }),
-      ),
+    placeAt(
+      { y: 33.4 },
+      drawPetalMoulding(context, {
+        start: 17,
+        end: 193,
+        size: 2.5,
+        fill: accent,
+        detail: paper,
+        outline: 'none',
+      }),
     ),
     mirrorLeftToRight(context, [
       placeAt({ y: 27.2 }, repeatAlong(context, { start: 6, end: 85, spacing: 16 }, smallWindow)),

@@ -1,8 +1,8 @@
 import { defineFoil, mixColors } from '../../motifs/context';
+import { traceCopies } from '../../motifs/geometry';
 import { drawBodhiTree, drawDeekshabhoomi } from '../../motifs/monuments';
-import { repeatAround } from '../../motifs/repeat';
 import { getGoldColors } from '../../motifs/style';
-import { drawBeads, fillPath, placeAt, strokePath } from '../../motifs/svg';
+import { drawBeads, fillPath, mapRange, placeAt, strokePath } from '../../motifs/svg';
 import { drawWheel } from '../../motifs/wheel';
 import {
   CENTRE_X,
@@ -24,7 +24,13 @@ export const deekshabhoomi = createFrame(createInsets({ sides: 19, top: 15.5, bo
   const { primary, accent, accentLight, paper } = context;
   const gold = getGoldColors(context);
   const tree = drawBodhiTree(context, { size: 24, ...gold });
-  const rays = repeatAround(context, 60, fillPath('M-.25-14L0-50L.25-14Z', mixColors(primary, accent, 0.55)));
+  const rays = fillPath(
+    traceCopies(
+      'M-.25-14L0-50L.25-14Z',
+      mapRange(30, (index) => ({ rotation: (index - 14.5) * 7 })),
+    ),
+    mixColors(primary, accent, 0.5),
+  );
   return [
     fillPath(tracePageRect(5) + OPENING, primary),
     context.clipToPath(

@@ -1,8 +1,9 @@
 import { mixColors } from '../../motifs/context';
+import { drawFlower } from '../../motifs/flower';
 import { drawLotusRosette } from '../../motifs/lotus';
-import { repeatAround, tileAlong } from '../../motifs/repeat';
+import { tileAlong } from '../../motifs/repeat';
 import { drawLotusScrollTile, LOTUS_SCROLL_WIDTH } from '../../motifs/scroll';
-import { drawCircle, drawRect, fillPath, placeAt, strokePath } from '../../motifs/svg';
+import { drawRect, placeAt, strokePath } from '../../motifs/svg';
 import { createFrame, createInsets, drawBand, drawRule, repeatInCorners, repeatOnSides } from '../page';
 
 /** The carved courses of the Dhamekh stupa at Sarnath: a deep key fret round a flowering scroll on pale stone. */
@@ -10,10 +11,7 @@ export const dhamekhFret = createFrame(createInsets({ sides: 25 }), (context) =>
   const { primary, accent, accentLight, paper } = context;
   const stone = mixColors(accentLight, paper, 0.4);
   const key = strokePath('M-3.3 2.2H-2.2V-2.2H2.8V.8H.9V-.7H-.6V2.2H3.3', accentLight, 0.55);
-  const flower = [
-    repeatAround(context, 8, fillPath('M0-.9C-1.2-1.9-.8-2.7 0-3.4C.8-2.7 1.2-1.9 0-.9Z', primary)),
-    drawCircle({ radius: 0.8, fill: accent }),
-  ];
+  const flower = drawFlower(context, { radius: 3.4, color: primary });
   const scrollScale = 0.68;
   const scroll = placeAt({ scale: scrollScale }, drawLotusScrollTile(context, context.accentDark, flower));
   return [

@@ -1,7 +1,7 @@
 import { PAGE_HEIGHT_MM } from '../../frame';
 import { drawPeacock } from '../../motifs/birds';
 import { mixColors, type DrawContext } from '../../motifs/context';
-import { traceDiamond } from '../../motifs/geometry';
+import { traceCopies, traceDiamond } from '../../motifs/geometry';
 import { drawLotus } from '../../motifs/lotus';
 import { drawBeadRow, repeatDown } from '../../motifs/repeat';
 import { drawLeaflets } from '../../motifs/scroll';
@@ -30,7 +30,7 @@ function drawPallu(context: DrawContext, zari: string): string {
     repeatAcross(context, { inset: 7, y: 17.8, spacing: 65 }, [
       mirrorX(placeAt({ x: -15.2 }, peacock)),
       strokePath('M0 0V-6', primary, 0.4),
-      mirrorX(drawLeaflets(context, primary, [{ y: -0.3, rotation: -12, scale: 1.5 }])),
+      mirrorX(drawLeaflets(primary, [{ y: -0.3, rotation: -12, scale: 1.5 }])),
       placeAt({ y: -5.2 }, drawLotus(context, { size: 8, ...getSolidColors(context), detail: secondary })),
     ]),
   ]);
@@ -42,6 +42,13 @@ export const paithani = createFrame(createInsets({ sides: 24, top: 29.5 }), (con
   const zari = mixColors(accent, accentLight, 0.45);
   const coconut = 'M0-4.6C1-3.2 3-2.4 3 0C3 2.4 1 3.2 0 4.6C-1 3.2-3 2.4-3 0C-3-2.4-1-3.2 0-4.6Z';
   const narali = [
+    fillPath(
+      traceCopies(
+        'M-5.6-1.25L-4 0L-5.6 1.25ZM5.6-1.25L4 0L5.6 1.25Z',
+        [-3.75, -1.25, 1.25, 3.75].map((y) => ({ y })),
+      ),
+      primary,
+    ),
     fillPath(coconut, primary),
     placeAt({ scale: 0.6 }, drawPath(coconut, { fill: secondary, stroke: paper, strokeWidth: 0.35 })),
     fillPath(traceDiamond(0.6, 1), paper),
@@ -56,11 +63,6 @@ export const paithani = createFrame(createInsets({ sides: 24, top: 29.5 }), (con
         drawRect({ x: -5.5, y: 25, width: 11, height: 247, fill: zari }),
         drawRect({ x: 7.5, y: 25, width: 0.9, height: 247, fill: secondary }),
         mirrorX(drawBeads('M6.5 26.5V271', { color: accentLight, diameter: 0.7, spacing: 1.6 })),
-        repeatDown(
-          context,
-          { ...span, spacing: 2.5 },
-          fillPath('M-5.6-1.25L-4 0L-5.6 1.25ZM5.6-1.25L4 0L5.6 1.25Z', primary),
-        ),
         repeatDown(context, { ...span, spacing: 10 }, narali),
       ]),
     ),

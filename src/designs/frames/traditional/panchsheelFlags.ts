@@ -2,7 +2,7 @@ import { PAGE_WIDTH_MM } from '../../frame';
 import type { DrawContext } from '../../motifs/context';
 import { formatPath } from '../../motifs/geometry';
 import { drawLotusRosette } from '../../motifs/lotus';
-import { drawPanchsheelStripes } from '../../motifs/panchsheel';
+import { drawPanchsheelFlag } from '../../motifs/panchsheel';
 import { getGoldColors } from '../../motifs/style';
 import { drawRect, mapRange, placeAt, strokePath } from '../../motifs/svg';
 import { drawWheelMedallion } from '../../motifs/wheel';
@@ -23,7 +23,7 @@ const FLAG_COUNT = 6;
 function drawBunting(context: DrawContext): string {
   const { span, sag } = CORD;
   const flag = context.defineSymbol(
-    drawPanchsheelStripes({ x: -5, y: 0, width: 10, height: 7 }, context.accentDark),
+    drawPanchsheelFlag({ x: -5.4, y: 0, width: 10.8, height: 7 }, context.accentDark),
   );
   return context.defineSymbol([
     mapRange(FLAG_COUNT, (index) => {

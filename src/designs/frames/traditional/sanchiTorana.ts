@@ -1,8 +1,9 @@
 import type { DrawContext } from '../../motifs/context';
+import { drawFlower } from '../../motifs/flower';
 import { formatPath, sampleSpiral, traceSpline } from '../../motifs/geometry';
 import { drawBodhiLeaf } from '../../motifs/leaf';
 import { drawLotus, drawLotusRosette } from '../../motifs/lotus';
-import { drawBeadRing, repeatAround, repeatDown } from '../../motifs/repeat';
+import { drawBeadRing, repeatDown } from '../../motifs/repeat';
 import { getGoldColors } from '../../motifs/style';
 import {
   applyPaint,
@@ -46,7 +47,7 @@ function drawBeam(context: DrawContext, carving: Markup): Markup {
   ];
 }
 
-function drawPillar(context: DrawContext): Markup {
+function drawPillar(context: DrawContext, finial: Markup): Markup {
   const { primary, accent } = context;
   const gold = { lineWidth: 0.15, ...getGoldColors(context) };
   const panels = [
@@ -56,7 +57,7 @@ function drawPillar(context: DrawContext): Markup {
   ];
   return [
     drawRect({ x: -4.2, y: 10, width: 8.4, height: 270, fill: primary, stroke: accent, strokeWidth: 0.4 }),
-    placeAt({ y: 9.4 }, drawLotus(context, { size: 4.3, ...gold })),
+    placeAt({ y: 7.6, scale: 1.15 }, finial),
     repeatDown(context, { start: 46, end: 277, spacing: 23 }, panels),
     applyPaint({ fill: accent, stroke: primary, strokeWidth: 0.25 }, [
       drawPath(
@@ -95,8 +96,7 @@ export const sanchiTorana = createFrame(createInsets({ sides: 25, top: 36, botto
   const gold = { lineWidth: 0.12, ...getGoldColors(context) };
   const lotus = placeAt({ y: 1.6 }, drawLotus(context, { size: 3.7, ...gold }));
   const flower = [
-    repeatAround(context, 8, fillPath('M0-.7C-.7-1.2-.5-1.7 0-2.2C.5-1.7 .7-1.2 0-.7Z', context.accentLight)),
-    drawCircle({ radius: 0.5, fill: context.accent }),
+    drawFlower(context, { radius: 2.2, color: context.accentLight }),
     mirrorX(fillPath('M2.5 0L4.3-1V1Z', context.accent)),
   ];
   const beams = [
@@ -110,7 +110,7 @@ export const sanchiTorana = createFrame(createInsets({ sides: 25, top: 36, botto
       { inset: 27.6, y: 13, spacing: 8.6 },
       drawRect({ x: -1.1, y: 0, width: 2.2, height: 15.5, fill: context.accent }),
     ),
-    mirrorLeftToRight(context, placeAt({ x: PILLAR_X }, drawPillar(context))),
+    mirrorLeftToRight(context, placeAt({ x: PILLAR_X }, drawPillar(context, lotus))),
     beams.map(({ y, carving }) => [
       placeAt({ x: CENTRE_X, y }, drawBeam(context, carving)),
       mirrorLeftToRight(
