@@ -127,7 +127,7 @@ export const FRAMES = {
   foilMount,
   /** Layered waves in deep, middle and pale colour with gold threads, across the head and foot. */
   softWaves,
-  /** Curling satin ribbons in deep colour and gold that sweep round two opposite corners. */
+  /** Tapering ribbons in deep colour and gold that sweep round two opposite corners. */
   ribbonCorners,
 } satisfies Record<string, Frame>;
 

@@ -59,7 +59,7 @@ function drawGateway(fill: string): Markup {
 export function drawDeekshabhoomi(context: DrawContext, style: MotifStyle): string {
   const { detail } = style;
   const wing = context.defineSymbol([
-    drawPath('M81-33A12 12 0 0 1 105-33ZM93-48V-53M90-51H96'),
+    drawPath('M81-33A12 12 0 0 1 105-33ZM93-48V-50M88.5-50Q93-54.5 97.5-50Z'),
     drawPath('M79-29V-33H107V-29ZM90-45V-48H96V-45Z', { fill: detail }),
     drawPath('M0-3V-24H109V-3Z'),
     drawPath(mapRange(6, (index) => `M${27 + index * 13.5}-6v-8q0-4 4-6.5q4 2.5 4 6.5v8Z`).join(''), {
@@ -67,7 +67,7 @@ export function drawDeekshabhoomi(context: DrawContext, style: MotifStyle): stri
     }),
   ]);
   return defineMotif(context, style, [
-    drawPath('M-1.3-90V-100L0-103L1.3-100V-90ZM-9-92.6Q0-98.6 9-92.6ZM-6-96.6Q0-101.6 6-96.6Z', {
+    drawPath('M-1.3-90V-93H1.3V-90ZM-10-93Q0-100 10-93ZM-6.5-97Q0-103.5 6.5-97Z', {
       fill: detail,
     }),
     drawPath('M-52-39C-52-66-29-85 0-85C29-85 52-66 52-39Z'),

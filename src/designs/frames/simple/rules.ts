@@ -48,11 +48,14 @@ export const petalLace = createFrame(createInsets({ sides: 18 }), (context) => {
     drawCircle({ y: -5.9, radius: 0.35, fill: primary }),
   ];
   return [
-    repeatInCorners(context, 12.4, placeAt({ rotation: -45, scale: 1.15 }, lace)),
+    repeatInCorners(
+      context,
+      11.6,
+      placeAt({ rotation: -45 }, drawLotusBud(context, { size: 7.4, ...getLineColors(context) })),
+    ),
     repeatOnSides(context, 11.6, (length) =>
       repeatAlong(context, { start: 0.6, end: length - 0.6, spacing: 5.3 }, lace),
     ),
-    drawBand({ outer: 11.6, inner: 14.8, fill: context.paper }),
     drawRule({ inset: 11.6, color: primary, width: 0.4 }),
     drawBeadRule(context, { inset: 12.9, color: accent, diameter: 0.6, spacing: 1.5 }),
   ];

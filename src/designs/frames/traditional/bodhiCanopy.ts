@@ -28,7 +28,7 @@ function hangLeaves(leaf: string, points: string): Markup {
 }
 
 /** Boughs of the Bodhi tree that meet overhead, with deep, pale and gold leaves trailing down both sides. */
-export const bodhiCanopy = createFrame(createInsets({ sides: 24, top: 35, bottom: 21 }), (context) => {
+export const bodhiCanopy = createFrame(createInsets({ sides: 24, top: 36, bottom: 21 }), (context) => {
   const { primary, accent, accentLight, accentDark, secondary, secondaryLight, paper, ink } = context;
   const bark = mixColors(accentDark, ink, 0.3);
   function drawLeaf(fill: string, detail: string): string {

@@ -37,7 +37,7 @@ function drawFlowerHead(context: DrawContext, { fill, detail, outline }: MotifCo
 }
 
 /** A doorway toran: swags of marigold and jasmine with mango leaves, and long flower strings at the sides. */
-export const garlandToran = createFrame(createInsets({ sides: 23, top: 29, bottom: 20 }), (context) => {
+export const garlandToran = createFrame(createInsets({ sides: 23, top: 31.5, bottom: 20 }), (context) => {
   const { primary, accent, accentLight, secondary } = context;
   const goldFlower = drawFlowerHead(context, { fill: accentLight, detail: accent, outline: accent });
   const brightFlower = drawFlowerHead(context, {
