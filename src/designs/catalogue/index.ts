@@ -1,138 +1,22 @@
 import type { Design } from '../design';
-import { PALETTES } from '../palettes';
+import { MODERN_DESIGNS } from './modern';
+import { SIMPLE_DESIGNS } from './simple';
+import { TRADITIONAL_DESIGNS } from './traditional';
 
-const DEFAULT_DESIGN: Design = {
-  id: 'nila-lotus',
-  name: { mr: 'नीलकमल', hi: 'नीलकमल', en: 'Blue Lotus' },
-  category: 'traditional',
-  layout: 'photo-right',
-  frame: 'lotusBand',
-  palette: PALETTES.blueGold,
-  fonts: { body: 'mukta', display: 'baloo' },
-  headingStyle: 'ribbon',
-  rowStyle: 'colon',
-  divider: 'lotusDivider',
-  photoShape: 'ornate',
-  isLowInk: false,
-};
+/** Returns the first design of each list, then the second of each, and so on. */
+function interleaveDesigns(lists: Design[][]): Design[] {
+  const length = Math.max(...lists.map((list) => list.length));
+  return Array.from({ length }, (_, index) => lists.flatMap((list) => list[index] ?? [])).flat();
+}
 
-export const DESIGNS: readonly Design[] = [
-  DEFAULT_DESIGN,
-  {
-    id: 'paithani',
-    name: { mr: 'पैठणी', hi: 'पैठणी', en: 'Paithani' },
-    category: 'traditional',
-    layout: 'photo-left',
-    frame: 'lotusBand',
-    palette: PALETTES.maroonGold,
-    fonts: { body: 'noto-serif', display: 'noto-serif' },
-    headingStyle: 'rule',
-    rowStyle: 'colon',
-    photoShape: 'rectangle',
-    isLowInk: false,
-  },
-  {
-    ...DEFAULT_DESIGN,
-    id: 'medallion',
-    layout: 'medallion',
-    frame: 'wheelBand',
-    headingStyle: 'cartouche',
-    rowStyle: 'colon',
-    photoShape: 'lotus',
-    bullet: 'lotusBullet',
-    fonts: { body: 'noto-serif', display: 'inknut' },
-  },
-  {
-    ...DEFAULT_DESIGN,
-    id: 'triptych',
-    layout: 'triptych',
-    frame: 'bodhiVine',
-    headingStyle: 'centered',
-    rowStyle: 'colon',
-    photoShape: 'chaitya',
-    bullet: 'lotusBullet',
-    fonts: { body: 'noto-serif', display: 'noto-serif' },
-  },
-  {
-    ...DEFAULT_DESIGN,
-    id: 'two-columns',
-    layout: 'two-columns',
-    frame: 'lotusCorners',
-    headingStyle: 'outline',
-    rowStyle: 'colon',
-    photoShape: 'oval',
-    bullet: 'lotusBullet',
-    fonts: { body: 'mukta', display: 'kalam' },
-  },
-  {
-    ...DEFAULT_DESIGN,
-    id: 'table',
-    layout: 'table',
-    frame: 'wheelCorners',
-    headingStyle: 'bar',
-    rowStyle: 'ruled',
-    photoShape: 'rectangle',
-    bullet: 'lotusBullet',
-    fonts: { body: 'noto-sans', display: 'noto-sans' },
-  },
-  {
-    ...DEFAULT_DESIGN,
-    id: 'margin-headings',
-    layout: 'margin-headings',
-    frame: 'leafCorners',
-    headingStyle: 'plain',
-    rowStyle: 'lined',
-    photoShape: 'leaf',
-    bullet: 'lotusBullet',
-    fonts: { body: 'mukta', display: 'poppins' },
-  },
-  {
-    ...DEFAULT_DESIGN,
-    id: 'cards',
-    layout: 'cards',
-    frame: 'solidMount',
-    headingStyle: 'underline',
-    rowStyle: 'colon',
-    photoShape: 'circle',
-    bullet: 'lotusBullet',
-    fonts: { body: 'mukta', display: 'mukta' },
-  },
-  {
-    ...DEFAULT_DESIGN,
-    id: 'side-panel',
-    layout: 'side-panel',
-    frame: 'edgeBars',
-    headingStyle: 'pill',
-    rowStyle: 'colon',
-    photoShape: 'arch',
-    bullet: 'lotusBullet',
-    fonts: { body: 'mukta', display: 'mukta' },
-  },
-  {
-    ...DEFAULT_DESIGN,
-    id: 'side-column',
-    layout: 'side-column',
-    frame: 'edgeBars',
-    headingStyle: 'band',
-    rowStyle: 'lined',
-    photoShape: 'rounded',
-    bullet: 'lotusBullet',
-    fonts: { body: 'mukta', display: 'poppins' },
-  },
-  {
-    ...DEFAULT_DESIGN,
-    id: 'banner',
-    layout: 'banner',
-    frame: 'edgeBars',
-    headingStyle: 'rule',
-    rowStyle: 'tiles',
-    photoShape: 'offset',
-    bullet: 'lotusBullet',
-    fonts: { body: 'mukta', display: 'baloo' },
-  },
-];
+/** In gallery order. The first is the default. */
+export const DESIGNS: readonly Design[] = interleaveDesigns([
+  TRADITIONAL_DESIGNS,
+  MODERN_DESIGNS,
+  SIMPLE_DESIGNS,
+]);
 
 /** Returns the design with `id`, or the default design if there is none. */
 export function getDesign(id: string): Design {
-  return DESIGNS.find((design) => design.id === id) ?? DEFAULT_DESIGN;
+  return DESIGNS.find((design) => design.id === id) ?? TRADITIONAL_DESIGNS[0];
 }

@@ -42,11 +42,11 @@ export function splitContactFooter(
 
 export const FOOTER_CSS = /* CSS */ `
 .footer { display: flex; flex-direction: column; flex-grow: 0.08; justify-content: flex-end; }
-.footer .section { flex-grow: 0; }
+.footer .section { flex-grow: 0; --label-width: 99em; }
 .footer .rows { flex-flow: row wrap; justify-content: center; }
 .footer .row { flex: none; flex-wrap: nowrap; max-width: 100%; padding: 0.1em 0.7em; }
 .footer .row:first-child { width: 100%; justify-content: center; }
-.footer .label { flex: none; width: auto; margin-right: 0; }
+.footer .label { flex: none; margin-right: 0; }
 .footer .colon { flex: none; width: 0.9em; padding-left: 0.25em; }
 .footer .value { flex: initial; min-width: 0; }
 `;

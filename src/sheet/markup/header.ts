@@ -33,7 +33,7 @@ function renderTitles({ headerLine, title }: SheetContent): string {
 }
 
 export function renderName({ name }: SheetContent): string {
-  return renderScaledText('name', name, 24);
+  return renderScaledText('name', name, 60);
 }
 
 /** Returns the emblems, the header line, the title and the divider, centred one under another. */
@@ -64,7 +64,11 @@ export const HEADER_CSS = /* CSS */ `
 .header-line { font-size: max(9pt, var(--unit) * 1.08 * var(--text-scale)); color: var(--text-color); }
 .title, .name { font-family: var(--headline-font); font-weight: 700; line-height: 1.36; color: var(--heading-color); }
 .title { font-size: max(9pt, var(--unit) * var(--title-size) * var(--text-scale) * var(--script-scale, 1)); }
-.name { font-size: max(11pt, var(--unit) * var(--name-size) * var(--text-scale) * var(--script-scale, 1)); }
+.name {
+  --full-size: calc(var(--unit) * var(--name-size) * var(--script-scale, 1));
+  --wrapping-size: calc(var(--unit) * 1.6 * var(--script-scale, 1) * var(--text-scale));
+  font-size: max(11pt, var(--wrapping-size), min(var(--full-size), var(--single-line-size, 0px)));
+}
 .divider { width: calc(var(--unit) * 1.5 * var(--aspect-ratio)); height: calc(var(--unit) * 1.5); }
 
 .centered-header, .content > .name { text-align: center; }

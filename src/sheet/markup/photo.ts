@@ -26,7 +26,7 @@ export function renderPhoto({ photo }: SheetContent, { photoShape }: Design): st
 }
 
 export const PHOTO_CSS = /* CSS */ `
-.page { --photo-width: calc(var(--unit) * 12); }
+.page { --photo-width: min(var(--unit) * 12, 54mm); }
 .photo { position: relative; flex: none; }
 .photo-mount { width: 100%; height: 100%; }
 .photo-image { position: absolute; object-fit: cover; object-position: 50% 15%; }

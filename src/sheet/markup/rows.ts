@@ -3,11 +3,11 @@ import type { DocumentRow } from '../../biodata/document';
 import type { RowStyle } from '../../designs/design';
 import { renderBox } from './html';
 
-/** A longer value takes the full width of a section whose rows are tiles. */
+/** A row with more text takes the full width of a section whose rows are tiles. */
 const MAX_TILE_LENGTH = 90;
 
 function renderRow({ label, value }: DocumentRow, style: RowStyle): string {
-  return renderBox(value.length > MAX_TILE_LENGTH ? 'row is-long' : 'row', [
+  return renderBox(label.length + value.length > MAX_TILE_LENGTH ? 'row is-long' : 'row', [
     `<div class="label"><span class="label-text">${escapeHtml(label)}</span></div>`,
     style === 'colon' ? '<div class="colon">:</div>' : '',
     `<div class="value">${escapeHtml(value)}</div>`,
@@ -25,9 +25,10 @@ export const ROWS_CSS = /* CSS */ `
 .page { --max-label-width: 10.5em; --label-gap: 0.8em; --tile-width: 33.3%; }
 .rows { display: flex; flex: 1 0 auto; flex-direction: column; min-width: 0; }
 .row { display: flex; flex: 1 0 auto; flex-wrap: wrap; align-content: center; padding: 0.07em var(--row-indent, 0); }
-.label { width: var(--label-width, 100%); max-width: var(--max-label-width); margin-right: var(--label-gap); font-weight: 700; color: var(--label-color); }
+/* A label yields width only to a value with a word, such as an email address, that would otherwise break. */
+.label { flex: 999 0 0px; max-width: min(var(--label-width, 99em), var(--max-label-width)); margin-right: var(--label-gap); font-weight: 700; color: var(--label-color); }
 .colon { width: calc(1.1em + var(--label-gap) / 2); padding-left: 0.25em; }
-.value { flex: 1; max-width: 100%; white-space: pre-line; }
+.value { flex: 1 0 0px; max-width: 100%; white-space: pre-line; }
 .colon, .value { color: var(--text-color); }
 
 .heading-band + .rows, .heading-bar + .rows, .rows-striped { --row-indent: 0.67em; }
@@ -42,11 +43,11 @@ export const ROWS_CSS = /* CSS */ `
 .page .rows-ruled .row { align-content: stretch; padding: 0; }
 .rows-ruled .row + .row { border-top: 1px solid var(--pale-accent); }
 .rows-ruled .label, .rows-ruled .value { display: flex; flex-direction: column; justify-content: center; min-width: 0; padding: calc(0.08em + 1em * var(--body-shift)) 0.6em 0.02em; }
-.page .rows-ruled .label { width: 11.5em; max-width: none; margin-right: 0; border-right: 1px solid var(--pale-accent); background-color: var(--tint); }
+.page .rows-ruled .label { flex: 0 0 min(11.5em, 42%); max-width: none; margin-right: 0; border-right: 1px solid var(--pale-accent); background-color: var(--tint); }
 
 .rows-tiles { flex-flow: row wrap; }
-.rows-tiles .row { display: block; flex: 0 0 var(--tile-width); max-width: 100%; padding: 0.25em var(--tile-gap, 0) 0.25em var(--row-indent, 0); }
+.rows-tiles .row { display: block; align-content: normal; flex: 0 0 var(--tile-width); max-width: 100%; padding: 0.25em var(--tile-gap, 0) 0.25em var(--row-indent, 0); }
 .content > .section > .rows-tiles { --tile-gap: 0.7em; }
 .rows-tiles .is-long { flex-basis: 100%; }
-.rows-tiles .label { width: 100%; max-width: none; font-size: max(9pt, 0.9em); line-height: 1.3; color: var(--heading-color); }
+.rows-tiles .label { max-width: none; margin-right: 0; font-size: max(9pt, 0.9em); line-height: 1.3; color: var(--heading-color); }
 `;

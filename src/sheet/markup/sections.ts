@@ -33,7 +33,7 @@ export function renderTwoColumns(
   const columns = [lead.html + renderSections(left, design), renderSections(right, design)];
   return renderSplit(
     columns.map((html) => renderBox('column half aligns-labels', [html])),
-    sections,
+    left,
   );
 }
 
@@ -42,6 +42,7 @@ export const SECTIONS_CSS = /* CSS */ `
 .section { flex: var(--weight) 0 auto; padding-top: 0.75em; }
 .split { display: flex; flex: var(--weight) 0 auto; }
 .column { flex: 1; min-width: 0; }
+.deep-panel { --text-color: var(--paper); --heading-color: var(--pale-accent); position: relative; background-color: var(--primary); }
 .half { --max-label-width: 7.6em; --label-gap: 0em; --tile-width: 50%; }
 .half + .half { margin-left: 1.6em; }
 .half .rows-colon .row { padding: 0.12em 0; }

@@ -1,11 +1,12 @@
 import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from '../../../designs/frame';
 import type { DrawContext } from '../../../designs/motifs/context';
-import { drawLotus, drawLotusPetal } from '../../../designs/motifs/lotus';
+import { drawLotus } from '../../../designs/motifs/lotus';
 import { tileAlong } from '../../../designs/motifs/repeat';
 import { drawFlourish } from '../../../designs/motifs/scroll';
 import { getGoldColors } from '../../../designs/motifs/style';
 import { drawRect, mirrorX, placeAt, type Markup } from '../../../designs/motifs/svg';
 import { createDrawing } from './createDrawing';
+import { drawLotusPetal } from './petal';
 
 export const PETAL_EDGE_MM = 4;
 

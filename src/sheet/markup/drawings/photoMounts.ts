@@ -1,7 +1,7 @@
 import type { PhotoShape } from '../../../designs/design';
 import type { Ornament } from '../../../designs/frame';
 import type { DrawContext } from '../../../designs/motifs/context';
-import { drawLotus, drawLotusBud, drawLotusPetal } from '../../../designs/motifs/lotus';
+import { drawLotus, drawLotusBud } from '../../../designs/motifs/lotus';
 import { repeatAround } from '../../../designs/motifs/repeat';
 import { getGoldColors } from '../../../designs/motifs/style';
 import {
@@ -18,6 +18,7 @@ import {
   type Markup,
 } from '../../../designs/motifs/svg';
 import { createDrawing } from './createDrawing';
+import { drawLotusPetal } from './petal';
 
 /** A drawing that lies under the photo and shows around it. */
 export interface PhotoMount {

@@ -4,25 +4,23 @@ import { renderBox } from '../html';
 import { renderImage } from '../images';
 import { renderPhoto } from '../photo';
 import { renderSections } from '../sections';
-import { DEEP_PANEL_DECLARATIONS } from './deepPanel';
 import type { Layout } from './layout';
 
 /** A deep banner across the paper's top edge holds the header, the name and the photo. It covers the frame. */
 export const banner: Layout = {
   className: 'banner',
-  maxBodySizePt: 16,
+  maxBodySizePt: 15,
   render(content, design) {
     const identity = renderBox('column', [renderInlineHeader(content), renderName(content)]);
     return (
-      renderBox('panel', [renderImage('bottom-edge'), identity, renderPhoto(content, design)]) +
+      renderBox('deep-panel', [renderImage('bottom-edge'), identity, renderPhoto(content, design)]) +
       renderSections(content.sections, design)
     );
   },
   css: /* CSS */ `
 .banner .content { justify-content: flex-start; }
-.banner .panel {
-  ${DEEP_PANEL_DECLARATIONS}
-  --photo-width: calc(var(--unit) * 10); --name-size: 2.9;
+.banner .deep-panel {
+  --photo-width: 43mm; --name-size: 2.9;
   display: flex; flex-grow: 0.2; align-items: center;
   margin: calc(-1 * var(--margin-top)) calc(-1 * var(--margin-right)) ${PETAL_EDGE_MM}mm calc(-1 * var(--margin-left));
   padding: 11mm var(--margin-right) 7mm var(--margin-left);

@@ -17,7 +17,7 @@ export const cards: Layout = {
   },
   css: /* CSS */ `
 .page.cards { --side-margin: 1.5mm; }
-.cards .letterhead { display: flex; flex-grow: 0.2; align-items: center; padding-bottom: 0.3em; text-align: center; }
+.cards .letterhead { --photo-width: 50mm; display: flex; flex-grow: 0.2; align-items: center; padding-bottom: 0.3em; text-align: center; }
 .cards .photo { margin-right: 1.2em; }
 .cards .half + .half { margin-left: 0.8em; }
 .cards .section { margin-top: 0.8em; padding: 0.7em 0.9em; border-radius: 0.8em; background-color: var(--tint); }

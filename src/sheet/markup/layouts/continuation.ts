@@ -1,7 +1,7 @@
 import type { Design } from '../../../designs/design';
 import type { SheetContent } from '../../content';
 import { renderBox, renderText } from '../html';
-import { renderOrnament } from '../images';
+import { renderImage, renderOrnament } from '../images';
 import { renderSections } from '../sections';
 
 /** A longer name is left out of the running head, so that every page has room for rows. */
@@ -18,11 +18,16 @@ export function renderContinuation(
   const runningHead = renderText('running-head', hasRunningName ? `${name} · ${pageLabel}` : pageLabel);
   return (
     renderBox('centered-header', [runningHead, renderOrnament('divider', design)]) +
-    renderSections(sections, design)
+    renderSections(sections, design) +
+    renderImage('panel-lotus', 'end-mark')
   );
 }
 
 export const CONTINUATION_CSS = /* CSS */ `
-.running-head { font: 700 14pt/1.5 var(--headline-font); color: var(--primary); }
-.continuation .row { padding-top: 0.2em; padding-bottom: 0.2em; }
+.running-head { font: 700 14pt/1.5 var(--body-font); color: var(--primary); }
+.page.continuation { --label-gap: 1.6em; line-height: 1.5; }
+.continuation .content { justify-content: flex-start; }
+.continuation .content > .section { flex-grow: calc(var(--weight) / 90); }
+.continuation .heading { font-size: 1.25em; }
+.end-mark { width: 50mm; height: 16mm; margin: 10mm auto 0; }
 `;

@@ -7,7 +7,7 @@ import type { Layout } from './layout';
 /** An editorial page: flush left, with each heading in the margin beside its rows. */
 export const marginHeadings: Layout = {
   className: 'margin-headings',
-  maxBodySizePt: 15,
+  maxBodySizePt: 14,
   render(content, design) {
     const identity = renderBox('column', [renderInlineHeader(content), renderName(content)]);
     return (
@@ -16,12 +16,13 @@ export const marginHeadings: Layout = {
     );
   },
   css: /* CSS */ `
-.margin-headings .letterhead { --photo-width: calc(var(--unit) * 10.4); --name-size: 2.7; display: flex; align-items: center; padding-bottom: 0.4em; }
+.margin-headings .letterhead { --photo-width: 43mm; --name-size: 2.7; display: flex; align-items: center; padding-bottom: 0.4em; }
 .margin-headings .inline-header + .name { margin-top: calc(var(--unit) * 1.4); }
 .margin-headings .photo { margin-left: 1.2em; }
 .margin-headings .section { flex-direction: row; margin-top: 0.6em; padding-top: 0.6em; border-top: 1px solid var(--accent); }
 .margin-headings .heading { flex-direction: column-reverse; justify-content: flex-end; align-items: flex-start; width: 7em; padding-right: 1.2em; }
 .margin-headings .heading .heading-text { margin: 0 0 0.2em; }
+.margin-headings .rows { flex: 1; }
 .margin-headings .bullet { font-size: 1.3em; }
 `,
 };

@@ -8,7 +8,7 @@ import type { Layout } from './layout';
 /** A large photo on the left, with the name and the first rows beside it. */
 export const photoLeft: Layout = {
   className: 'photo-left',
-  maxBodySizePt: 14.5,
+  maxBodySizePt: 14,
   render(content, design) {
     const header = renderCenteredHeader(content, design);
     if (!content.photo) return header + renderName(content) + renderSections(content.sections, design);
@@ -20,7 +20,7 @@ export const photoLeft: Layout = {
   },
   css: /* CSS */ `
 .photo-left .split { margin-top: 0.6em; }
-.photo-left .photo { --photo-width: calc(var(--unit) * 13.4); align-self: center; margin: 0.4em 1.8em 0 0; }
+.photo-left .photo { --photo-width: 50mm; align-self: center; margin: 0.4em 7mm 0 0; }
 .photo-left .column .name { --name-size: 2.25; margin-bottom: -0.2em; }
 `,
 };

@@ -9,7 +9,7 @@ import type { Layout } from './layout';
 /** The classic wedding card: a centred header and name, and the photo to the right of the first rows. */
 export const photoRight: Layout = {
   className: 'photo-right',
-  maxBodySizePt: 15,
+  maxBodySizePt: 14,
   render(content, design) {
     const { body, footerHtml } = splitContactFooter(content.sections, design);
     const [leading, trailing] = splitSections(body, PHOTO_LINE_COUNT);
@@ -25,6 +25,6 @@ export const photoRight: Layout = {
     ].join('');
   },
   css: /* CSS */ `
-.photo-right .photo { align-self: center; margin: 1em 0 0 1.2em; }
+.photo-right .photo { --photo-width: 46mm; align-self: center; margin: 1em 0 0 0.9em; }
 `,
 };

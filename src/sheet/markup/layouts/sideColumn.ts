@@ -4,7 +4,6 @@ import { renderBox } from '../html';
 import { renderImage } from '../images';
 import { renderPhoto } from '../photo';
 import { renderSections, renderSplit } from '../sections';
-import { DEEP_PANEL_DECLARATIONS } from './deepPanel';
 import type { Layout } from './layout';
 import { splitPanelSection } from './panelSection';
 
@@ -21,7 +20,7 @@ export const sideColumn: Layout = {
       MAX_PANEL_LINE_COUNT,
     );
     const columns = [
-      renderBox('column panel', [
+      renderBox('column deep-panel', [
         renderImage('right-edge'),
         renderPhoto(content, design),
         renderSections(panel, { ...design, headingStyle: 'underline', rowStyle: 'tiles', bullet: undefined }),
@@ -38,8 +37,7 @@ export const sideColumn: Layout = {
   css: /* CSS */ `
 .page.side-column { --side-margin: 0mm; }
 .side-column .content > .split { flex-grow: 1; }
-.side-column .panel {
-  ${DEEP_PANEL_DECLARATIONS}
+.side-column .deep-panel {
   --tile-width: 100%; --photo-width: 46mm;
   flex: none; width: 71mm; padding: var(--margin-top) 6mm var(--margin-bottom) 10.5mm;
   margin: calc(-1 * var(--margin-top)) 10mm calc(-1 * var(--margin-bottom)) calc(-1 * var(--margin-left));
@@ -49,6 +47,7 @@ export const sideColumn: Layout = {
 .side-column .panel-lotus { width: 50mm; height: 16mm; margin-top: auto; }
 .side-column .main { --max-label-width: 8.2em; --label-gap: 0em; --name-size: 2.25; justify-content: center; }
 .side-column .name { margin-top: 0.25em; text-align: center; }
-.side-column .section { flex-grow: calc(var(--weight) / 22); }
+.side-column .section { flex-grow: calc(var(--weight) / 24); }
+.side-column .deep-panel .section { flex-grow: calc(var(--weight) / 36); }
 `,
 };

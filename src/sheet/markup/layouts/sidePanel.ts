@@ -21,9 +21,7 @@ export const sidePanel: Layout = {
       renderBox('column aligns-labels', [renderSections(main, design)]),
       panelContent && renderBox('column panel', [panelContent, renderImage('panel-lotus')]),
     ];
-    return (
-      renderCenteredHeader(content, design) + renderName(content) + renderSplit(columns, content.sections)
-    );
+    return renderCenteredHeader(content, design) + renderName(content) + renderSplit(columns, main);
   },
   css: /* CSS */ `
 .page.side-panel { --side-margin: 1.5mm; }

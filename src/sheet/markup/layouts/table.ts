@@ -16,7 +16,7 @@ export const table: Layout = {
     );
   },
   css: /* CSS */ `
-.table .letterhead { --photo-width: calc(var(--unit) * 10.4); display: flex; align-items: center; text-align: center; }
+.table .letterhead { --photo-width: 43mm; display: flex; align-items: center; text-align: center; }
 .table .photo { margin-left: 1.2em; }
 `,
 };

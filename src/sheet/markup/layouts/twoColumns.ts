@@ -21,6 +21,6 @@ export const twoColumns: Layout = {
 .two-columns .split { margin-top: 0.6em; }
 .two-columns .half + .half { margin-left: 1.1em; padding-left: 1.1em; border-left: 1px solid var(--pale-accent); }
 .two-columns .section:first-child { padding-top: 0; }
-.two-columns .photo { --photo-width: calc(var(--unit) * 13.4); margin: 0.2em auto; }
+.two-columns .photo { --photo-width: min(var(--unit) * 13, 56mm); margin: 0.2em auto; }
 `,
 };

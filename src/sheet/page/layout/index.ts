@@ -10,14 +10,14 @@ import {
   type ImageKey,
 } from '../../markup';
 import { fitBodySize } from './bodySize';
-import { alignLabels } from './labels';
-import { removeOverflow } from './overflow';
 import { takeCandidateRows } from './candidateRows';
+import { removeOverflow } from './overflow';
+import { applyTextWidths } from './textWidths';
 
 function appendPage(container: HTMLElement, html: string): HTMLElement {
   container.insertAdjacentHTML('beforeend', html);
   const page = container.lastElementChild as HTMLElement;
-  alignLabels(page);
+  applyTextWidths(page);
   return page;
 }
 
@@ -45,7 +45,6 @@ export function layOutPages(
   const bodySizePt = fitBodySize(firstPage, selectLayout(content, design).maxBodySizePt);
   let remainingSections: DocumentSection[] =
     bodySizePt === null ? removeOverflow(firstPage, content.sections) : [];
-  firstPage.classList.add('is-justified');
 
   while (remainingSections.length > 0 && !firstPageOnly) {
     const pageContent = { ...content, sections: takeCandidateRows(remainingSections) };
@@ -56,6 +55,7 @@ export function layOutPages(
     remainingSections = removeOverflow(page, remainingSections);
   }
 
+  for (const page of container.children) page.classList.add('is-justified');
   assignImageSources(container, content, design);
   return { pageCount: container.childElementCount, bodySizePt: bodySizePt ?? MIN_BODY_SIZE_PT };
 }

@@ -59,6 +59,8 @@ export function removeOverflow(page: HTMLElement, sections: DocumentSection[]): 
       measureRowSplit(section.rows[index] as DocumentRow, element, limitY),
     ),
   }));
+  const endMark = page.querySelector('.end-mark');
+  if (endMark && endMark.getBoundingClientRect().bottom > limitY) endMark.remove();
 
   const remainingSections = measuredSections.map(({ section, splits }) => ({
     ...section,
