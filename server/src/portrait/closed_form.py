@@ -1,6 +1,6 @@
 """Closed-form alpha matting (Levin, Lischinski and Weiss, 2008) with a per-pixel prior.
 
-PyMatting's solver takes no prior, and compiles with numba on its first import.
+PyMatting's `estimate_alpha_cf` takes no prior, and the package compiles with numba on first import.
 """
 
 import cv2

@@ -20,13 +20,20 @@ def convert_to_float(image: ByteImage) -> FloatArray:
     return image.astype(np.float32) / 255
 
 
-def convert_to_lab(image: ByteImage) -> FloatArray:
+def convert_to_lab(image: FloatArray) -> FloatArray:
     """Convert to CIELAB, where the Euclidean distance between two colors is their Delta E."""
-    return cv2.cvtColor(convert_to_float(image), cv2.COLOR_RGB2Lab)
+    return cv2.cvtColor(image, cv2.COLOR_RGB2Lab)
 
 
 def apply_gaussian_blur(values: FloatArray, sigma: float) -> FloatArray:
     return cv2.GaussianBlur(values.astype(np.float32), (0, 0), sigma)
+
+
+def compute_local_contrast(lab: FloatArray, window_size: int) -> FloatArray:
+    """Return the standard deviation of color, in Delta E, in the window around each pixel."""
+    window_shape = (window_size, window_size)
+    variances = cv2.blur(lab * lab, window_shape) - cv2.blur(lab, window_shape) ** 2
+    return cv2.sqrt(np.maximum(cv2.transform(variances, np.ones((1, 3))), 0))
 
 
 def stretch_range(values: FloatArray, low: float, high: float) -> FloatArray:
@@ -49,7 +56,5 @@ def erode_mask(mask: Mask, radius: float) -> Mask:
 
 def select_components(mask: Mask, seeds: Mask) -> Mask:
     """Return the connected components of `mask` that overlap `seeds`."""
-    component_count, labels = cv2.connectedComponents(mask.astype(np.uint8))
-    is_selected = np.zeros(component_count, bool)
-    is_selected[labels[mask & seeds].astype(int)] = True
-    return is_selected[labels.astype(int)]
+    labels = cv2.connectedComponents(mask.astype(np.uint8))[1].astype(np.int32)
+    return np.isin(labels, labels[mask & seeds])

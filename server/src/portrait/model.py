@@ -3,6 +3,7 @@
 from pathlib import Path
 
 import cv2
+import numpy as np
 from threadpoolctl import threadpool_limits
 
 from portrait.arrays import ByteImage, FloatArray
@@ -11,7 +12,7 @@ from portrait.codec import decode_photo, encode_jpeg
 from portrait.compositing import composite_person, create_backdrop
 from portrait.face_detector import FaceDetector
 from portrait.framing import compute_crop
-from portrait.image_ops import resize_to_width, apply_gaussian_blur
+from portrait.image_ops import apply_gaussian_blur, resize_to_width
 from portrait.matte import estimate_alpha
 from portrait.segmenter import Segmenter
 from portrait.subject import find_head_top, select_face, select_person
@@ -23,6 +24,8 @@ MATTE_WIDTH = 600
 ANTIALIAS_SIGMA = 0.7
 # Margin around the face box, in face widths, that contains a tall bun or a turban.
 HEAD_SEARCH_MARGIN = 1.25
+# Framing needs only a coarse outline, so it runs fewer augmentations than the matte.
+HEAD_SEARCH_GAMMAS = (0.6,)
 
 
 class PortraitModel:
@@ -48,11 +51,13 @@ class PortraitModel:
         alpha = self._compute_alpha(image, cropped_face.scale_by(OUTPUT_WIDTH / cropped.shape[1]))
         return encode_jpeg(composite_person(image, alpha, self._backdrop))
 
-    def _locate_head_top(self, photo: ByteImage, face: Box) -> float:
+    def _locate_head_top(self, photo: ByteImage, face: Box) -> int:
         search_box = face.expand_by(HEAD_SEARCH_MARGIN * face.width)
         region, region_face = _crop_photo(photo, face, search_box)
-        person = select_person(self._segmenter.segment_person(region), region_face)
-        return face.top - region_face.top + find_head_top(person)
+        probability = self._segmenter.segment_person(region, HEAD_SEARCH_GAMMAS)
+        person = np.zeros(photo.shape[:2], bool)
+        person[search_box.to_slices()] = select_person(probability, region_face)
+        return find_head_top(person, face)
 
     def _compute_alpha(self, image: ByteImage, face: Box) -> FloatArray:
         reduced = resize_to_width(image, MATTE_WIDTH)

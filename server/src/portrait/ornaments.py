@@ -9,20 +9,29 @@ import numpy as np
 from portrait.arrays import FloatArray, Mask
 from portrait.box import Box
 from portrait.color_model import compute_color_distance
-from portrait.image_ops import compute_distance_to, dilate_mask, select_components
+from portrait.image_ops import (
+    compute_distance_to,
+    compute_local_contrast,
+    dilate_mask,
+    select_components,
+)
 
 SEARCH_RADIUS_FACE_WIDTHS = 0.35
 EARLOBE_FACE_HEIGHTS = 0.7
 SPATIAL_WEIGHT = 0.02
 
 # Hysteresis thresholds on the Delta E from the most similar background color.
-LOW_COLOR_DISTANCE = 9
-HIGH_COLOR_DISTANCE = 16
+LOW_COLOR_DISTANCE = 7
+HIGH_COLOR_DISTANCE = 13
 
 # Pixels this close to an outline mix both sides' colors, and would join unrelated regions.
 OUTLINE_MARGIN_PIXELS = 4
 MAX_ATTACHMENT_GAP_PIXELS = 8
 MIN_PROTRUSION_PIXELS = 10
+
+# Ornaments are thin or textured. A uniform area of this size is background, such as a switchboard.
+TEXTURE_WINDOW_PIXELS = 25
+MIN_TEXTURE_CONTRAST = 1.5
 
 
 def find_ornaments(lab: FloatArray, person: Mask, face: Box) -> Mask:
@@ -43,9 +52,10 @@ def find_ornaments(lab: FloatArray, person: Mask, face: Box) -> Mask:
         regions &= ~select_components(regions, search_boundary)
         return is_distinct & dilate_mask(regions, MAX_ATTACHMENT_GAP_PIXELS)
 
+    is_textured = compute_local_contrast(lab, TEXTURE_WINDOW_PIXELS) > MIN_TEXTURE_CONTRAST
     # The second pass also samples the background next to each region, which rejects a region that
     # is only the brightest or darkest part of a background object.
-    return filter_candidates(filter_candidates(is_near_head & ~person))
+    return filter_candidates(filter_candidates(is_near_head & is_textured & ~person))
 
 
 def _select_head(person: Mask, face: Box) -> Mask:

@@ -1,5 +1,6 @@
 """MediaPipe's selfie segmenter, with test-time augmentation."""
 
+from collections.abc import Sequence
 from itertools import product
 
 import cv2
@@ -20,14 +21,14 @@ class Segmenter:
     def __init__(self, network: cv2.dnn.Net) -> None:
         self._network = network
 
-    def segment_person(self, image: ByteImage) -> FloatArray:
+    def segment_person(self, image: ByteImage, gammas: Sequence[float] = GAMMAS) -> FloatArray:
         """Return the probability that each pixel shows a person, averaged over augmentations."""
         probability = np.zeros(image.shape[:2], np.float32)
         for padding in SIDE_PADDINGS:
             pixels = convert_to_float(resize_image(image, (INPUT_SIZE - 2 * padding, INPUT_SIZE)))
             predictions = [
                 self._predict_probability(pixels**gamma, padding, is_mirrored)
-                for gamma, is_mirrored in product(GAMMAS, (False, True))
+                for gamma, is_mirrored in product(gammas, (False, True))
             ]
             probability += cv2.resize(np.mean(predictions, axis=0), probability.shape[::-1])
         return probability / len(SIDE_PADDINGS)

@@ -11,7 +11,7 @@ from studio.enhance import EnhanceError, FailureCode
 
 MIN_FACE_WIDTH_PIXELS = 100
 MAX_BYSTANDER_WIDTH_RATIO = 0.4
-MAX_TOP_ROW_COVERAGE = 0.1
+MAX_TOP_ROW_FACE_WIDTHS = 0.3
 
 
 def select_face(faces: Sequence[Box]) -> Box:
@@ -33,10 +33,10 @@ def select_person(probability: FloatArray, face: Box, threshold: float = 0.5) ->
     return select_components(probability > threshold, face_mask)
 
 
-def find_head_top(person: Mask) -> int:
-    """Return the index of the first row of `person`."""
+def find_head_top(person: Mask, face: Box) -> int:
+    """Return the index of the first row of `person`, a mask of the whole photo."""
     if not person.any():
         raise EnhanceError(FailureCode.NO_FACE)
-    if person[0].mean() > MAX_TOP_ROW_COVERAGE:
+    if person[0].sum() > MAX_TOP_ROW_FACE_WIDTHS * face.width:
         raise EnhanceError(FailureCode.HEAD_CUT)
     return int(person.any(axis=1).argmax())
