@@ -72,8 +72,8 @@ export const garlandToran = createFrame(createInsets({ sides: 23, top: 31.5, bot
     repeatAcross(context, { inset: 15, y: 10, spacing: SWAG_WIDTH }, swag),
     repeatAcross(context, { inset: 33, y: 12, spacing: SWAG_WIDTH }, drawString(3)),
     mirrorLeftToRight(context, [
-      placeAt({ x: 10.4, y: 12 }, drawString(38)),
-      placeAt({ x: 15.8, y: 12 }, drawString(18)),
+      placeAt({ x: 10.4, y: 12 }, drawString(66)),
+      placeAt({ x: 15.8, y: 12 }, drawString(28)),
     ]),
     repeatAcross(context, { inset: 8, y: 284.4, spacing: 19.4 }, [
       mirrorX([
