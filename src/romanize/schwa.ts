@@ -12,7 +12,13 @@ const VOICED_FINAL_SCHWA: readonly RegExp[] = [
 const VOICED_PENULTIMATE_SCHWA: readonly RegExp[] = [
   /अनआ$/, // Vandana, Sadhana
   /ं[जग]अल[आइई]$/, // Anjali, Mangala
-  /वअत[इई]$/, // Revati
+  /[अ-औ]वअ[क-ह][आइईए]$/, // Revati, Dhawale
+  /हअ[क-ह]ए$/, // Wahane
+  /[धघ]अव[इई]$/, // Madhavi
+  /[अ-औ]ं?[क-ह]{1,2}[आ-औ]ं?[क-ह]अ[रलमत][आइई]$/, // Yashodhara, Shakuntala
+  /[अ-औ]ं?[क-ह]अ[क-ह]अ[क-ह][आइईए]$/, // Parbhani, Narnaware
+  /[अइउ][क-ह]अ(त[इई]|दआ)$|तअम[इई]$/, // Pragati, Shubhada, Gautami
+  /ं[घधभ]अ[लळ]ए$/, // Jondhale
 ];
 
 function deleteFinalSchwa(phonemes: Phonemes): Phonemes {

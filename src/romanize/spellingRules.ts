@@ -33,6 +33,7 @@ export const SPELLING_RULES: readonly SpellingRule[] = [
   { phonemes: 'जञ', spelling: 'dny' }, // Pradnya
   { phonemes: 'कषम', before: /लअ$/, spelling: 'xm' }, // Laxman
   { phonemes: 'चछ', spelling: 'cch' }, // Macchindra
+  { phonemes: 'ठठ', spelling: 'tth' }, // Vitthal
   { phonemes: 'वह', before: /^$/, spelling: 'v' }, // Victor
 
   // The anusvara.
@@ -41,12 +42,20 @@ export const SPELLING_RULES: readonly SpellingRule[] = [
 
   // व is w before a, except in Sanskrit stems.
   { phonemes: 'व', before: /(शइ|दए|जई|भआ|^नअ|^रए|^सए|यउ|शरआ|^सउ|^अ)$/, spelling: 'v' }, // Shivaji, Bhavana
+  { phonemes: 'व', after: /^अणय/, spelling: 'v' }, // Lavanya
   { phonemes: 'व', before: /[आर]$/, after: /^अत[इई]$/, spelling: 'v' }, // Kalavati, Parvati
-  { phonemes: 'व', before: /^$/, after: /^अ/, spelling: 'v' }, // Vasant
+  { phonemes: 'व', after: /^अल[इई]$/, spelling: 'v' }, // Borivali
+  { phonemes: 'व', before: /^$/, after: /^अ(?![टठडळझ])/, spelling: 'v' }, // Vasant, but Wadala
   { phonemes: 'व', before: /र$/, after: /^[अआ]$/, spelling: 'v' }, // Apurva
   { phonemes: 'व', after: /^[अआ]/, spelling: 'w' }, // Waghmare, Sawant
   { phonemes: 'व', before: /[शसद]$/, spelling: 'w' }, // Ashwini
 
+  // फ is ph at the start of a word.
+  { phonemes: 'फ', before: /^$/, after: /^(?![उऊ]ल[क-ह])/, spelling: 'ph' }, // Phaltan, but Fulzele
+
   // Vowels.
-  { phonemes: 'ई', before: /^[मनवरहलश]$/, after: /^[नण]आ/, spelling: 'ee' }, // Meena, Veena
+  { phonemes: 'व', before: /.गआ$/, after: /^$/, spelling: 'on' }, // Shegaon
+  { phonemes: 'य', before: /रआ$/, after: /^[क-ह]|^$/, spelling: 'i' }, // Raipur
+  { phonemes: 'ई', before: /^द$/, after: /^प/, spelling: 'ee' }, // Deepak
+  { phonemes: 'ई', before: /^[क-ह]$/, after: /^[नणमल]आ/, spelling: 'ee' }, // Meena, Veena
 ];

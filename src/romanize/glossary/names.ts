@@ -1,0 +1,36 @@
+import type { GlossaryEntries } from './entries';
+
+/** Personal names whose usual English spelling does not follow from their sound. */
+export const CONVENTIONAL_NAMES: GlossaryEntries = {
+  गायकवाड: 'Gaikwad',
+  चव्हाण: 'Chavan',
+  चौधरी: 'Chaudhari',
+  आठवले: 'Athawale',
+  सोनवणे: 'Sonawane',
+  खोब्रागडे: 'Khobragade',
+  मून: 'Moon',
+  राव: 'Rao',
+  पूजा: 'Pooja',
+  पूनम: 'Poonam',
+  ओवी: 'Ovi',
+  ऋषी: 'Rishi',
+  'कृष्ण|कृष्णा': 'Krishna',
+  सिंग: 'Singh',
+  डिंपल: 'Dimple',
+  'प्रिन्स|प्रिंस': 'Prince',
+  'विकी|विक्की': 'Vicky',
+  सनी: 'Sunny',
+  लकी: 'Lucky',
+  पिंकी: 'Pinky',
+  बेबी: 'Baby',
+  स्वीटी: 'Sweety',
+  'छोटे लाल': 'Chhote Lal',
+  // Words of custom header lines.
+  'जय भीम': 'Jai Bhim',
+  बुद्धाय: 'Buddhaya',
+  सब्ब: 'Sabba',
+  तस्स: 'Tassa',
+  सरणं: 'Saranam',
+  मंगलं: 'Mangalam',
+  भवतु: 'Bhavatu',
+};
