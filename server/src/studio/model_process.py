@@ -16,13 +16,17 @@ class ModelProcess:
     def __init__(self, load_model: LoadModel, timeout_seconds: float) -> None:
         self._load_model = load_model
         self._timeout_seconds = timeout_seconds
-        self._pool = ProcessPool(max_workers=1, context=multiprocessing.get_context("spawn"))
+        self._pool = _create_pool()
 
     def preload_model(self) -> None:
         """Block until the model is loaded, and re-raise any error from `load_model`."""
         self._pool.schedule(_preload_in_child, args=[self._load_model]).result()
 
     def enhance(self, photo: bytes) -> bytes:
+        if not self._pool.active:
+            # Pebble replaces a child that dies during a task, but not one that dies while idle.
+            self.close()
+            self._pool = _create_pool()
         future = self._pool.schedule(
             _enhance_in_child, args=[self._load_model, photo], timeout=self._timeout_seconds
         )
@@ -35,6 +39,10 @@ class ModelProcess:
     def close(self) -> None:
         self._pool.stop()  # type: ignore[no-untyped-call]
         self._pool.join()
+
+
+def _create_pool() -> ProcessPool:
+    return ProcessPool(max_workers=1, context=multiprocessing.get_context("spawn"))
 
 
 @cache

@@ -39,9 +39,9 @@ def test_token_signed_with_another_secret_returns_401(create_client, job):
 
 @pytest.mark.parametrize("claim", ["exp", "sub", "job"])
 def test_token_without_a_required_claim_returns_401(client, settings, job, claim):
-    secret = settings.secret.get_secret_value()
-    claims = jwt.decode(job.token, secret, algorithms=["HS256"])
+    key = jwt.Key.from_secret(settings.secret.get_secret_value(), "HS256")
+    claims = jwt.decode(job.token, key)
     del claims[claim]
-    headers = {"Authorization": f"Bearer {jwt.encode(claims, secret)}"}
+    headers = {"Authorization": f"Bearer {jwt.encode(claims, key)}"}
 
     assert get_error(client.get(job.path, headers=headers)) == (401, "unauthorized")

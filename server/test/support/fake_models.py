@@ -20,7 +20,9 @@ def block_forever(_photo: bytes) -> bytes:
 
 
 def execute_command(photo: bytes) -> bytes:
-    """Hang, crash or reject when `photo` is that word; otherwise reverse it."""
+    """Treat `photo` as a command if it is one; otherwise reverse it."""
+    if photo == b"pid":
+        return str(os.getpid()).encode()
     if photo == b"hang":
         block_forever(photo)
     if photo == b"crash":

@@ -1,4 +1,6 @@
-from contextlib import closing
+import os
+import signal
+from contextlib import closing, suppress
 
 import pytest
 from pebble import ProcessExpired
@@ -28,6 +30,15 @@ def test_rejection_is_raised_with_its_code(model):
 def test_child_process_is_replaced_after_a_crash(model):
     with pytest.raises(ProcessExpired):
         model.enhance(b"crash")
+
+    assert model.enhance(b"abc") == b"cba"
+
+
+def test_child_process_is_replaced_after_it_is_killed_while_idle(model):
+    os.kill(int(model.enhance(b"pid")), signal.SIGKILL)
+    # A call that is made before the pool notices the kill may fail.
+    with suppress(RuntimeError, ProcessExpired):
+        model.enhance(b"abc")
 
     assert model.enhance(b"abc") == b"cba"
 

@@ -11,7 +11,7 @@ CHALLENGE_HEADERS = {"WWW-Authenticate": "Bearer"}
 
 def issue_token(secret: str, install_id: str, job_id: str, expires_at: float) -> str:
     claims = {"sub": install_id, "job": job_id, "exp": int(expires_at)}
-    return jwt.encode(claims, secret, algorithm=ALGORITHM)
+    return jwt.encode(claims, jwt.Key.from_secret(secret, ALGORITHM))
 
 
 def verify_token(secret: str, token: str | None, job_id: str) -> None:
@@ -21,7 +21,7 @@ def verify_token(secret: str, token: str | None, job_id: str) -> None:
     try:
         claims = jwt.decode(
             token,
-            secret,
+            jwt.Key.from_secret(secret, ALGORITHM),
             algorithms=[ALGORITHM],
             leeway=LEEWAY_SECONDS,
             options={"require": ["exp", "sub", "job"]},
