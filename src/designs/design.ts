@@ -40,6 +40,8 @@ export interface Design {
   divider?: OrnamentId;
   /** The ornament beside each section heading, in the heading styles that have one. */
   bullet?: OrnamentId;
+  /** Gold sprays on both sides of the emblem. Only for a layout whose header has the page's full width. */
+  hasEmblemSprays?: boolean;
   /** White paper and line art, for the photocopier. */
   isLowInk: boolean;
 }

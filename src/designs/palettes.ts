@@ -138,14 +138,6 @@ export const PALETTES = {
     secondary: '#c9784a',
     tint: '#f6ead4',
   },
-  charcoal: {
-    paper: '#fffefb',
-    ink: '#1e1e20',
-    primary: '#2a2c33',
-    accent: '#c39b45',
-    secondary: '#9a9ca6',
-    tint: '#f3efe5',
-  },
   blueOnWhite: {
     paper: '#ffffff',
     ink: '#16181f',

@@ -2,14 +2,14 @@ import type { Design } from '../../designs/design';
 import type { BodyFontId, FontId } from '../../designs/fonts';
 import type { Style } from './html';
 
-/** These faces misdraw some conjuncts, so they never set text that a user can type. */
-const FIXED_TEXT_FONT_IDS: FontId[] = ['baloo', 'inknut'];
+/** Never used for typed text: Baloo and Inknut misdraw some conjuncts, and Poppins's ज्ञ reads as ज. */
+const FIXED_TEXT_FONT_IDS: FontId[] = ['baloo', 'inknut', 'poppins'];
 
 /** `scale` evens out the faces' apparent sizes. `shift` (em, downwards) centres their letters in a box. */
 const FONT_METRICS: Record<FontId, { scale: number; shift: number }> = {
-  'noto-sans': { scale: 1, shift: 0.04 },
+  'noto-sans': { scale: 1, shift: 0.08 },
   'noto-serif': { scale: 1, shift: 0.12 },
-  mukta: { scale: 1.04, shift: 0.03 },
+  mukta: { scale: 1.04, shift: 0.06 },
   hind: { scale: 1.04, shift: 0.09 },
   baloo: { scale: 1.06, shift: 0.05 },
   poppins: { scale: 0.95, shift: 0.04 },
@@ -27,12 +27,14 @@ const LINE_HEIGHTS: Record<BodyFontId, number> = {
 
 export function getFontStyle({ body, display }: Design['fonts']): Style {
   const { scale, shift } = FONT_METRICS[display];
+  const headline = FIXED_TEXT_FONT_IDS.includes(display) ? body : display;
   return {
     '--body-font': body,
     '--body-shift': FONT_METRICS[body].shift,
     '--line-height': LINE_HEIGHTS[body],
     '--display-font': display,
-    '--headline-font': FIXED_TEXT_FONT_IDS.includes(display) ? body : display,
+    '--headline-font': headline,
+    '--headline-shift': FONT_METRICS[headline].shift,
     '--display-scale': scale,
     '--display-shift': shift,
   };

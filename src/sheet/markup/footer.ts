@@ -10,7 +10,7 @@ const MAX_FOOTER_LINE_COUNT = 8;
 const CENTERED_HEADING_STYLES: Partial<Record<HeadingStyle, HeadingStyle>> = {
   ribbon: 'cartouche',
   cartouche: 'cartouche',
-  pill: 'outline',
+  pill: 'pill',
   outline: 'outline',
 };
 
@@ -43,6 +43,7 @@ export function splitContactFooter(
 export const FOOTER_CSS = /* CSS */ `
 .footer { display: flex; flex-direction: column; flex-grow: 0.08; justify-content: flex-end; }
 .footer .section { flex-grow: 0; --label-width: 99em; }
+.footer .heading-pill .rule:first-child { display: block; }
 .footer .rows { flex-flow: row wrap; justify-content: center; }
 .footer .row { flex: none; flex-wrap: nowrap; max-width: 100%; padding: 0.1em 0.7em; }
 .footer .row:first-child { width: 100%; justify-content: center; }

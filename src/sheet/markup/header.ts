@@ -2,6 +2,7 @@ import type { Design } from '../../designs/design';
 import type { Picture, SheetContent } from '../content';
 import { renderBox, renderText } from './html';
 import { renderImage, renderOrnament } from './images';
+import { renderBetweenSprays } from './sprays';
 
 /** The widest box of a rectangular emblem, as a multiple of a disc's diameter. */
 const MAX_EMBLEM_WIDTH = 2;
@@ -21,7 +22,7 @@ function renderScaledText(className: string, text: string, fullSizeLength: numbe
   });
 }
 
-function renderEmblems({ emblems }: SheetContent): string {
+export function renderEmblems({ emblems }: SheetContent): string {
   return renderBox('emblems', emblems.map(renderEmblem));
 }
 
@@ -38,8 +39,9 @@ export function renderName({ name }: SheetContent): string {
 
 /** Returns the emblems, the header line, the title and the divider, centred one under another. */
 export function renderCenteredHeader(content: SheetContent, design: Design): string {
+  const emblems = renderEmblems(content);
   return renderBox('centered-header', [
-    renderEmblems(content),
+    design.hasEmblemSprays ? renderBetweenSprays(emblems) : emblems,
     renderTitles(content),
     renderOrnament('divider', design),
   ]);
@@ -61,8 +63,11 @@ export const HEADER_CSS = /* CSS */ `
 .emblem + .emblem { margin-left: calc(var(--unit) * 0.7); }
 .emblem-disc { border-radius: 50%; }
 .titles { min-width: 0; }
-.header-line { font-size: max(9pt, var(--unit) * 1.08 * var(--text-scale)); color: var(--text-color); }
-.title, .name { font-family: var(--headline-font); font-weight: 700; line-height: 1.36; color: var(--heading-color); }
+.header-line { font-size: max(9pt, var(--unit) * 1.08 * var(--text-scale)); line-height: 1.45; color: var(--text-color); }
+.title, .name {
+  font-family: var(--headline-font); font-weight: 700; color: var(--heading-color);
+  padding-top: calc(1em * var(--headline-shift)); line-height: 1.3;
+}
 .title { font-size: max(9pt, var(--unit) * var(--title-size) * var(--text-scale) * var(--script-scale, 1)); }
 .name {
   --full-size: calc(var(--unit) * var(--name-size) * var(--script-scale, 1));
@@ -74,7 +79,7 @@ export const HEADER_CSS = /* CSS */ `
 .centered-header, .content > .name { text-align: center; }
 .centered-header .emblems { margin-bottom: calc(var(--unit) * 0.45); }
 .centered-header .divider { margin: 0 auto; }
-.content > * + .name, .centered-header + .name { margin-top: calc(var(--unit) * 0.45); }
+.content > * + .name, .centered-header + .name { margin-top: calc(var(--unit) * 0.35); }
 
 .inline-header { --emblem-size: 6; display: flex; align-items: center; }
 .inline-header .emblems { margin-right: var(--unit); }

@@ -9,7 +9,7 @@ const HEADING_PARTS: Record<HeadingStyle, HeadingPart[]> = {
   centered: ['rule', 'bullet', 'text', 'bullet', 'rule'],
   ribbon: ['text', 'ribbon-end', 'rule'],
   cartouche: ['rule', 'cartouche-start', 'text', 'cartouche-end', 'rule'],
-  pill: ['text', 'rule'],
+  pill: ['rule', 'text', 'rule'],
   outline: ['rule', 'text', 'rule'],
   band: ['bullet', 'text'],
   bar: ['text'],
@@ -45,7 +45,7 @@ export const HEADINGS_CSS = /* CSS */ `
 .rule { flex: 1; height: 1px; background-color: var(--accent); }
 .heading-end { width: 1.8em; height: 1.5em; }
 
-.heading-rule, .heading-centered, .heading-underline, .heading-plain { font-size: 1.2em; margin-bottom: 0.1em; }
+.heading-rule, .heading-centered, .heading-underline, .heading-plain { font-size: 1.2em; margin-bottom: 0.15em; }
 .heading-rule > * + *, .heading-centered > * + *, .bullet + .heading-text { margin-left: 0.5em; }
 .heading-underline { margin-bottom: 0.25em; border-bottom: 2px solid var(--accent); }
 
@@ -55,7 +55,8 @@ export const HEADINGS_CSS = /* CSS */ `
 .heading-ribbon .heading-text { margin-right: -1px; padding-left: 0.8em; padding-right: 0.5em; }
 .heading-cartouche .heading-text { margin: 0 -1px; padding-left: 0.4em; padding-right: 0.4em; }
 .heading-pill .heading-text, .heading-outline .heading-text { padding-left: 1em; padding-right: 1em; border-radius: 0.75em; }
-.heading-pill .rule { margin-left: 0.6em; }
+.heading-pill .rule:first-child { display: none; margin-right: 0.6em; }
+.heading-pill .rule:last-child { margin-left: 0.6em; }
 .heading-outline .heading-text { border: 1px solid var(--primary); }
 .heading-band, .heading-bar { padding: 0.04em 0.6em; }
 .heading-band { background-color: var(--tint); border-radius: 3px; }

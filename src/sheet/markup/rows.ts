@@ -1,16 +1,23 @@
 import escapeHtml from 'escape-html';
 import type { DocumentRow } from '../../biodata/document';
 import type { RowStyle } from '../../designs/design';
-import { renderBox } from './html';
+import { renderBox, renderStyle, type Style } from './html';
 
 /** A row with more text takes the full width of a section whose rows are tiles. */
 const MAX_TILE_LENGTH = 90;
+/** In a narrow column, a longer unbroken value, such as an email address, is set smaller to stay whole. */
+const MAX_FULL_SIZE_WORD_LENGTH = 20;
+
+function getValueStyle(value: string): Style {
+  const isLongWord = value.length > MAX_FULL_SIZE_WORD_LENGTH && /^[!-~]+$/.test(value);
+  return isLongWord ? { '--word-scale': MAX_FULL_SIZE_WORD_LENGTH / value.length } : {};
+}
 
 function renderRow({ label, value }: DocumentRow, style: RowStyle): string {
   return renderBox(label.length + value.length > MAX_TILE_LENGTH ? 'row is-long' : 'row', [
     `<div class="label"><span class="label-text">${escapeHtml(label)}</span></div>`,
     style === 'colon' ? '<div class="colon">:</div>' : '',
-    `<div class="value">${escapeHtml(value)}</div>`,
+    `<div class="value"${renderStyle(getValueStyle(value))}>${escapeHtml(value)}</div>`,
   ]);
 }
 
@@ -26,9 +33,12 @@ export const ROWS_CSS = /* CSS */ `
 .rows { display: flex; flex: 1 0 auto; flex-direction: column; min-width: 0; }
 .row { display: flex; flex: 1 0 auto; flex-wrap: wrap; align-content: center; padding: 0.07em var(--row-indent, 0); }
 /* A label yields width only to a value with a word, such as an email address, that would otherwise break. */
-.label { flex: 999 0 0px; max-width: min(var(--label-width, 99em), var(--max-label-width)); margin-right: var(--label-gap); font-weight: 700; color: var(--label-color); }
-.colon { width: calc(1.1em + var(--label-gap) / 2); padding-left: 0.25em; }
+.label { flex: 999 0 0px; max-width: min(var(--label-width, 99em), var(--max-label-width)); margin-right: var(--label-gap); font-weight: 700; color: var(--text-color); }
+.colon { width: calc(1.15em + var(--label-gap) / 2); padding-left: 0.35em; }
 .value { flex: 1 0 0px; max-width: 100%; white-space: pre-line; }
+.half .value, .rows-tiles .value {
+  font-size: max(9pt, 1em * var(--word-scale, 1)); line-height: calc(var(--body-size) * var(--line-height));
+}
 .colon, .value { color: var(--text-color); }
 
 .heading-band + .rows, .heading-bar + .rows, .rows-striped { --row-indent: 0.67em; }
@@ -39,7 +49,8 @@ export const ROWS_CSS = /* CSS */ `
 .rows-lined .row, .rows-striped .row { padding-top: calc(0.09em + 1em * var(--body-shift)); padding-bottom: calc(0.09em - 1em * var(--body-shift)); }
 .rows-striped .row:nth-child(odd) { background-color: var(--tint); border-radius: 3px; }
 
-.page .rows-ruled { --row-indent: 0; margin-top: -0.28em; border: 1px solid var(--accent); }
+.page .rows-ruled { --row-indent: 0; border: 1px solid var(--accent); }
+.heading-bar + .rows-ruled { margin-top: -0.28em; }
 .page .rows-ruled .row { align-content: stretch; padding: 0; }
 .rows-ruled .row + .row { border-top: 1px solid var(--pale-accent); }
 .rows-ruled .label, .rows-ruled .value { display: flex; flex-direction: column; justify-content: center; min-width: 0; padding: calc(0.08em + 1em * var(--body-shift)) 0.6em 0.02em; }
@@ -47,7 +58,7 @@ export const ROWS_CSS = /* CSS */ `
 
 .rows-tiles { flex-flow: row wrap; }
 .rows-tiles .row { display: block; align-content: normal; flex: 0 0 var(--tile-width); max-width: 100%; padding: 0.25em var(--tile-gap, 0) 0.25em var(--row-indent, 0); }
-.content > .section > .rows-tiles { --tile-gap: 0.7em; }
+.content > .section > .rows-tiles { --tile-gap: 1em; }
 .rows-tiles .is-long { flex-basis: 100%; }
 .rows-tiles .label { max-width: none; margin-right: 0; font-size: max(9pt, 0.9em); line-height: 1.3; color: var(--heading-color); }
 `;

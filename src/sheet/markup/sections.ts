@@ -2,7 +2,7 @@ import type { DocumentSection } from '../../biodata/document';
 import type { Design } from '../../designs/design';
 import { renderHeading } from './headings';
 import { renderBox, renderStyle } from './html';
-import { estimateLineCount, splitSections } from './lineCount';
+import { estimateLineCount } from './lineCount';
 import { renderRows } from './rows';
 
 /** Returns a section's heading above `bodyHtml`, which holds its rows in order. */
@@ -23,27 +23,10 @@ export function renderSplit(children: string[], sections: DocumentSection[]): st
   return renderBox('split', children, { '--weight': estimateLineCount(sections) });
 }
 
-/** Returns `sections` in two columns of about equal height. `lead` heads the left column. */
-export function renderTwoColumns(
-  sections: DocumentSection[],
-  design: Design,
-  lead = { html: '', lineCount: 0 },
-): string {
-  const [left, right] = splitSections(sections, (estimateLineCount(sections) - lead.lineCount) / 2);
-  const columns = [lead.html + renderSections(left, design), renderSections(right, design)];
-  return renderSplit(
-    columns.map((html) => renderBox('column half aligns-labels', [html])),
-    left,
-  );
-}
-
 export const SECTIONS_CSS = /* CSS */ `
 .section, .column { display: flex; flex-direction: column; }
 .section { flex: var(--weight) 0 auto; padding-top: 0.75em; }
 .split { display: flex; flex: var(--weight) 0 auto; }
 .column { flex: 1; min-width: 0; }
 .deep-panel { --text-color: var(--paper); --heading-color: var(--pale-accent); position: relative; background-color: var(--primary); }
-.half { --max-label-width: 7.6em; --label-gap: 0em; --tile-width: 50%; }
-.half + .half { margin-left: 1.6em; }
-.half .rows-colon .row { padding: 0.12em 0; }
 `;

@@ -1,3 +1,4 @@
+import { COLUMNS_CSS } from './columns';
 import { FOOTER_CSS } from './footer';
 import { HEADER_CSS } from './header';
 import { HEADINGS_CSS } from './headings';
@@ -6,6 +7,7 @@ import { CONTINUATION_CSS } from './layouts/continuation';
 import { PHOTO_CSS } from './photo';
 import { ROWS_CSS } from './rows';
 import { SECTIONS_CSS } from './sections';
+import { SPRAYS_CSS } from './sprays';
 
 export const MIN_BODY_SIZE_PT = 9;
 
@@ -25,7 +27,6 @@ const PAGE_CSS = /* CSS */ `
   --margin-top: calc(var(--inset-top) + 0.5mm);
   --margin-bottom: calc(var(--inset-bottom) + 1mm);
   --heading-color: var(--primary);
-  --label-color: var(--ink);
   --text-color: var(--ink);
   position: relative; width: 595pt; height: 841pt; overflow: hidden;
   padding: var(--margin-top) var(--margin-right) var(--margin-bottom) var(--margin-left);
@@ -46,7 +47,9 @@ export const SHEET_CSS = [
   PAGE_CSS,
   HEADER_CSS,
   PHOTO_CSS,
+  SPRAYS_CSS,
   SECTIONS_CSS,
+  COLUMNS_CSS,
   HEADINGS_CSS,
   ROWS_CSS,
   FOOTER_CSS,

@@ -3,6 +3,7 @@ import type { Ornament } from '../../../designs/frame';
 import type { DrawContext } from '../../../designs/motifs/context';
 import { drawLotus, drawLotusBud } from '../../../designs/motifs/lotus';
 import { repeatAround } from '../../../designs/motifs/repeat';
+import { drawFlourish } from '../../../designs/motifs/scroll';
 import { getGoldColors } from '../../../designs/motifs/style';
 import {
   drawBeads,
@@ -128,9 +129,12 @@ export const PHOTO_MOUNTS: Record<PhotoShape, PhotoMount> = {
   oval: {
     photoBox: { x: 5.5, y: 5.5, width: 93, height: 119 },
     borderRadius: '50%',
-    drawing: createDrawing(104, 137, (context) => [
-      placeAt({ x: 52, y: 134 }, drawLotus(context, { size: 23, lineWidth: 0.4, ...getGoldColors(context) })),
+    drawing: createDrawing(104, 140, (context) => [
       drawPearlBand(context, 'M52 127A49 62 0 0 1 52 3A49 62 0 0 1 52 127', 3.5),
+      placeAt({ x: 52, y: 137.5 }, [
+        mirrorX(placeAt({ x: 8, y: -1.5, rotation: -17, scale: 0.9 }, drawFlourish(context, context.accent))),
+        drawLotus(context, { size: 12.6, lineWidth: 0.35, ...getGoldColors(context) }),
+      ]),
     ]),
   },
   circle: {

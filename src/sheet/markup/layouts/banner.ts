@@ -1,3 +1,4 @@
+import { renderTwoColumns } from '../columns';
 import { PETAL_EDGE_MM } from '../drawings/layoutOrnaments';
 import { renderInlineHeader, renderName } from '../header';
 import { renderBox } from '../html';
@@ -9,12 +10,13 @@ import type { Layout } from './layout';
 /** A deep banner across the paper's top edge holds the header, the name and the photo. It covers the frame. */
 export const banner: Layout = {
   className: 'banner',
-  maxBodySizePt: 15,
+  maxBodySizePt: 14,
   render(content, design) {
+    const renderBody = design.rowStyle === 'tiles' ? renderSections : renderTwoColumns;
     const identity = renderBox('column', [renderInlineHeader(content), renderName(content)]);
     return (
       renderBox('deep-panel', [renderImage('bottom-edge'), identity, renderPhoto(content, design)]) +
-      renderSections(content.sections, design)
+      renderBody(content.sections, design)
     );
   },
   css: /* CSS */ `

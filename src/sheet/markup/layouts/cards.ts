@@ -1,7 +1,7 @@
+import { renderTwoColumns } from '../columns';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
 import { renderPhoto } from '../photo';
-import { renderTwoColumns } from '../sections';
 import type { Layout } from './layout';
 
 /** The photo beside the header and name, over two columns of tinted cards. */
@@ -16,10 +16,9 @@ export const cards: Layout = {
     );
   },
   css: /* CSS */ `
-.page.cards { --side-margin: 1.5mm; }
+.page.cards { --side-margin: 1.5mm; --column-gap: 0.8em; }
 .cards .letterhead { --photo-width: 50mm; display: flex; flex-grow: 0.2; align-items: center; padding-bottom: 0.3em; text-align: center; }
 .cards .photo { margin-right: 1.2em; }
-.cards .half + .half { margin-left: 0.8em; }
 .cards .section { margin-top: 0.8em; padding: 0.7em 0.9em; border-radius: 0.8em; background-color: var(--tint); }
 `,
 };

@@ -16,6 +16,7 @@ export const cover: Layout = {
     ].join(''),
   css: /* CSS */ `
 .page.cover { --unit: calc(var(--body-size) * 1.15); --photo-width: calc(var(--unit) * 10); --emblem-size: 7; --name-size: 2.1; }
+.cover .sprays { --spray-width: 24mm; }
 .cover .photo { margin: 1.2em auto 0.4em; }
 `,
 };

@@ -1,11 +1,12 @@
 import type { DocumentSection } from '../../../biodata/document';
 import type { Design } from '../../../designs/design';
+import { renderTwoColumns } from '../columns';
 import { splitContactFooter } from '../footer';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
 import { renderPhoto } from '../photo';
 import { renderRows } from '../rows';
-import { renderSectionBox, renderTwoColumns } from '../sections';
+import { renderSectionBox } from '../sections';
 import type { Layout } from './layout';
 
 const MAX_FLANKING_ROW_COUNT = 14;
@@ -41,7 +42,7 @@ export const triptych: Layout = {
   },
   css: /* CSS */ `
 .page.triptych { --side-margin: 1.5mm; }
-.triptych .half .section { flex-grow: 0; }
+.triptych .half .section { flex-grow: 0.6; }
 .triptych .content > .split { flex-grow: 0.1; }
 .flanked { --tile-width: 100%; display: flex; flex: 1 0 auto; align-items: center; }
 .flanked .rows { flex: 1; }

@@ -1,7 +1,6 @@
+import { renderTwoColumns } from '../columns';
 import { renderCenteredHeader, renderName } from '../header';
-import { PHOTO_LINE_COUNT } from '../lineCount';
 import { renderPhoto } from '../photo';
-import { renderTwoColumns } from '../sections';
 import type { Layout } from './layout';
 
 /** An open book: the photo and the first rows on the left of a rule, and the other rows on its right. */
@@ -9,17 +8,16 @@ export const twoColumns: Layout = {
   className: 'two-columns',
   maxBodySizePt: 13,
   render(content, design) {
-    const lead = { html: renderPhoto(content, design), lineCount: content.photo ? PHOTO_LINE_COUNT : 0 };
     return (
       renderCenteredHeader(content, design) +
       renderName(content) +
-      renderTwoColumns(content.sections, design, lead)
+      renderTwoColumns(content.sections, design, renderPhoto(content, design))
     );
   },
   css: /* CSS */ `
 .page.two-columns { --side-margin: 1.5mm; }
 .two-columns .split { margin-top: 0.6em; }
-.two-columns .half + .half { margin-left: 1.1em; padding-left: 1.1em; border-left: 1px solid var(--pale-accent); }
+.two-columns .half + .half { flex-grow: 1.16; margin-left: 1.1em; padding-left: 1.1em; border-left: 1px solid var(--pale-accent); }
 .two-columns .section:first-child { padding-top: 0; }
 .two-columns .photo { --photo-width: min(var(--unit) * 13, 56mm); margin: 0.2em auto; }
 `,
