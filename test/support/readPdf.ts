@@ -10,6 +10,7 @@ import {
 
 const POINTS_PER_INCH = 72;
 const MM_PER_INCH = 25.4;
+const MIN_WORD_GAP_EM = 0.1;
 
 export interface PdfImage {
   widthPx: number;
@@ -62,18 +63,32 @@ function listActualTexts(bytes: Uint8Array): string[] {
   );
 }
 
-/** Consumes one of `actualTexts` for each span of `page`. */
+/** Consumes one of `actualTexts` for each span of `page`. A gap before a text object becomes a space. */
 async function readText(page: PDFPageProxy, actualTexts: string[]): Promise<string> {
-  const { items } = await page.getTextContent({ includeMarkedContent: true });
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const pen = { x: 0, y: 0, lineX: 0, scale: 1, fontSize: 1 };
   let text = '';
   let isInSpan = false;
-  for (const item of items) {
-    if ('str' in item) {
-      if (!isInSpan) text += item.str;
-      if (item.hasEOL) text += ' ';
-    } else {
-      isInSpan = 'tag' in item && item.tag === 'Span';
-      if (isInSpan) text += actualTexts.shift();
+  for (const [index, operator] of fnArray.entries()) {
+    const args = argsArray[index];
+    if (operator === OPS.setFont) pen.fontSize = args[1];
+    if (operator === OPS.moveText) pen.x = pen.lineX += args[0] * pen.scale;
+    if (operator === OPS.setTextMatrix) {
+      const [scale, , , , x, y] = args;
+      if (Math.hypot(x - pen.x, y - pen.y) > MIN_WORD_GAP_EM * pen.fontSize * scale) text += ' ';
+      Object.assign(pen, { x, y, lineX: x, scale });
+    }
+    if (operator === OPS.beginMarkedContentProps) isInSpan = args[0] === 'Span';
+    if (operator === OPS.endMarkedContent && isInSpan) {
+      text += actualTexts.shift();
+      isInSpan = false;
+    }
+    if (operator === OPS.showText) {
+      for (const glyph of args[0] as (number | { unicode: string; width: number })[]) {
+        const advance = typeof glyph === 'number' ? -glyph : glyph.width;
+        pen.x += (advance * pen.fontSize * pen.scale) / 1000;
+        if (typeof glyph !== 'number' && !isInSpan) text += glyph.unicode;
+      }
     }
   }
   return text.replace(/\s+/g, ' ').trim();

@@ -1,7 +1,6 @@
 // Everything that depends on undocumented members of pdfkit 0.22. Check this file when upgrading pdfkit.
 import type { Font } from 'fontkit';
 import PDFDocument from 'pdfkit';
-import type { Rect } from '../../src/sheet/scene';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -53,8 +52,8 @@ export function createDocument(title: string, language: string): Pdf {
   return pdf;
 }
 
-/** Redirects what `draw` paints on `pdf` into a new form. A transparency group is blended as a whole. */
-export function recordForm(pdf: Pdf, draw: () => void, { isTransparencyGroup = false } = {}): Form {
+/** Redirects what `draw` paints on `pdf` into a new form. */
+export function recordForm(pdf: Pdf, draw: () => void): Form {
   const internals = getInternals(pdf);
   const { _ctm: matrix, page } = internals;
   const { content, resources } = page;
@@ -66,7 +65,6 @@ export function recordForm(pdf: Pdf, draw: () => void, { isTransparencyGroup = f
     Subtype: 'Form',
     BBox: [-extent, -extent, extent, extent],
     Resources: page.resources,
-    Group: isTransparencyGroup ? { S: 'Transparency' } : undefined,
   });
   page.content = form;
   // pdfkit positions gradients by this matrix, and a form has its own coordinate space.
@@ -86,18 +84,6 @@ export function drawForm(pdf: Pdf, form: Form): void {
   const name = `X${form.id}`;
   getInternals(pdf).page.xobjects[name] = form;
   pdf.addContent(`/${name} Do`);
-}
-
-/** Maps the unit square of the gradient's coordinates onto a rectangle. */
-export function setGradientBounds(gradient: PDFKit.PDFGradient, { x, y, width, height }: Rect): void {
-  (gradient as unknown as { setTransform(...matrix: number[]): void }).setTransform(
-    width,
-    0,
-    0,
-    height,
-    x,
-    y,
-  );
 }
 
 /** pdfkit accepts a fontkit font in place of a file, and shapes text with its `layout`. */

@@ -1,66 +1,71 @@
+import type {
+  DrawingNode,
+  Gradient,
+  GroupNode,
+  PathNode,
+  Stroke,
+  SymbolNode,
+} from '../../src/sheet/page/drawing/drawing';
+import { parseSvg } from '../../src/sheet/page/drawing/parseSvg';
 import { drawForm, recordForm, type Form, type Pdf } from './pdfkitInternals';
-import { applyTransform, findDefinition, readNumber, traceShape } from './svgGeometry';
-import { inheritPaint, INITIAL_PAINT, paintShape, type Paint } from './svgPaint';
+
+function toPdfColor(pdf: Pdf, color: string | Gradient): string | PDFKit.PDFGradient {
+  if (typeof color === 'string') return color;
+  const gradient =
+    color.kind === 'linear' ? pdf.linearGradient(...color.points) : pdf.radialGradient(...color.circles);
+  for (const stop of color.stops) gradient.stop(stop.offset, stop.color);
+  return gradient;
+}
+
+function applyStroke(
+  pdf: Pdf,
+  { color, opacity, width, cap, join, miterLimit, dashes, dashOffset }: Stroke,
+): void {
+  pdf.strokeColor(toPdfColor(pdf, color)).lineWidth(width).lineCap(cap).lineJoin(join).miterLimit(miterLimit);
+  if (opacity < 1) pdf.strokeOpacity(opacity);
+  // `pdf.dash` rejects the zero-length dashes that draw dots.
+  if (dashes.length > 0) pdf.addContent(`[${dashes.join(' ')}] ${dashOffset} d`);
+}
+
+function drawPath(pdf: Pdf, { path, fill, stroke }: PathNode): void {
+  if (!fill && !stroke) return;
+  pdf.save();
+  if (fill) pdf.fillColor(toPdfColor(pdf, fill.color));
+  if (fill && fill.opacity < 1) pdf.fillOpacity(fill.opacity);
+  if (stroke) applyStroke(pdf, stroke);
+  pdf.path(path);
+  if (fill && stroke) pdf.fillAndStroke(fill.rule);
+  else if (fill) pdf.fill(fill.rule);
+  else pdf.stroke();
+  pdf.restore();
+}
 
 /**
- * Converts an SVG to a form whose viewBox fills the unit square. Each `<use>` target becomes a form of its own,
- * so a frame costs time and bytes for its distinct motifs, not for their thousands of copies.
+ * Converts an SVG `data:` URI to a form that fills the unit square. Each symbol becomes a form of its own, so a
+ * frame costs time and bytes for its distinct motifs, not for their thousands of copies.
  */
-export function recordSvg(pdf: Pdf, svgSource: string): Form {
-  const formsByKey = new Map<string, Form>();
+export function recordSvg(pdf: Pdf, svgUri: string): Form {
+  const formsBySymbol = new Map<SymbolNode, Form>();
 
-  function drawUse(element: Element, paint: Paint): void {
-    const href = element.getAttribute('href') ?? '';
-    // A form sets all of its paint, so a target that inherits other paint needs another form.
-    const key = [href, ...Object.values(paint)].join();
-    const form =
-      formsByKey.get(key) ?? recordForm(pdf, () => drawElement(findDefinition(element, href), paint));
-    formsByKey.set(key, form);
-    pdf.translate(readNumber(element, 'x'), readNumber(element, 'y'));
+  function drawSymbol(symbol: SymbolNode): void {
+    const form = formsBySymbol.get(symbol) ?? recordForm(pdf, () => symbol.children.forEach(drawNode));
+    formsBySymbol.set(symbol, form);
     drawForm(pdf, form);
   }
 
-  function drawChildren(element: Element, paint: Paint): void {
-    for (const child of element.children) {
-      if (child.tagName !== 'defs') drawElement(child as SVGGraphicsElement, paint);
-    }
-  }
-
-  function drawContent(element: Element, paint: Paint): void {
-    if (element.tagName === 'g') drawChildren(element, paint);
-    else if (element.tagName === 'use') drawUse(element, paint);
-    else paintShape(pdf, element, paint);
-  }
-
-  function applyClipPath(clipPath: Element): void {
-    for (const shape of clipPath.children) traceShape(pdf, shape);
-    pdf.clip(clipPath.querySelector('[clip-rule=evenodd]') ? 'evenodd' : 'nonzero');
-  }
-
-  function drawElement(element: SVGGraphicsElement, parentPaint: Paint): void {
-    const paint = inheritPaint(element, parentPaint);
-    const clipReference = element.getAttribute('clip-path');
-    const opacity = readNumber(element, 'opacity', 1);
+  function drawGroup({ matrix, clip, children }: GroupNode): void {
     pdf.save();
-    applyTransform(pdf, element);
-    if (clipReference) applyClipPath(findDefinition(element, clipReference));
-    if (opacity === 1) {
-      drawContent(element, paint);
-    } else {
-      pdf.opacity(opacity);
-      drawForm(
-        pdf,
-        recordForm(pdf, () => drawContent(element, paint), { isTransparencyGroup: true }),
-      );
-    }
+    if (matrix) pdf.transform(...matrix);
+    if (clip) pdf.path(clip.path).clip(clip.rule);
+    children.forEach(drawNode);
     pdf.restore();
   }
 
-  const root = new DOMParser().parseFromString(svgSource, 'image/svg+xml').querySelector('svg');
-  if (!root) throw new Error('svgSource has no <svg> element');
-  const { x, y, width, height } = root.viewBox.baseVal;
-  return recordForm(pdf, () => {
-    pdf.scale(1 / width, 1 / height).translate(-x, -y);
-    drawChildren(root, inheritPaint(root, INITIAL_PAINT));
-  });
+  function drawNode(node: DrawingNode): void {
+    if (node.kind === 'path') drawPath(pdf, node);
+    else if (node.kind === 'group') drawGroup(node);
+    else drawSymbol(node);
+  }
+
+  return recordForm(pdf, () => drawNode(parseSvg(svgUri)));
 }

@@ -1,13 +1,12 @@
 import { toBytes } from 'pdfkit/output';
 import type { SheetContent } from '../../src/sheet/content';
 import { getDocumentTitle } from '../../src/sheet/documentTitle';
+import { SVG_URI_PREFIX } from '../../src/sheet/page/drawing/parseSvg';
 import { PAGE_HEIGHT_PX, PAGE_WIDTH_PX, type Rect, type Scene, type SceneItem } from '../../src/sheet/scene';
 import { drawWord } from './drawWord';
 import { createDocument, drawForm, registerFont, type Form, type Pdf } from './pdfkitInternals';
 import { recordSvg } from './recordSvg';
 import { loadShapingFont } from './shaping';
-
-const SVG_URI_PREFIX = 'data:image/svg+xml,';
 
 type ImagePainter = (rect: Rect) => void;
 
@@ -17,7 +16,7 @@ function createImagePainter(pdf: Pdf, uri: string): ImagePainter {
     return ({ x, y, width, height }) => pdf.image(uri, x, y, { width, height });
   let form: Form | undefined;
   return ({ x, y, width, height }) => {
-    form ??= recordSvg(pdf, decodeURIComponent(uri.slice(SVG_URI_PREFIX.length)));
+    form ??= recordSvg(pdf, uri);
     pdf.transform(width, 0, 0, height, x, y);
     drawForm(pdf, form);
   };

@@ -1,5 +1,14 @@
 import { stage } from './stage';
 
+export function getContext(canvas: HTMLCanvasElement): CanvasRenderingContext2D {
+  // A software canvas needs no readback from the GPU, and cannot lose its context.
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error(`No 2D context for a ${canvas.width}x${canvas.height} canvas`);
+  context.textRendering = 'geometricPrecision';
+  context.imageSmoothingQuality = 'high';
+  return context;
+}
+
 /** Runs `draw` on a temporary canvas whose text has the letter forms of `language`. */
 export function withCanvas<Result>(
   { width, height, language = '' }: { width: number; height: number; language?: string },
@@ -9,12 +18,7 @@ export function withCanvas<Result>(
   // A canvas takes its language from its computed style, which it has only while attached.
   stage.append(canvas);
   try {
-    // A software canvas avoids a slow readback from the GPU.
-    const context = canvas.getContext('2d', { willReadFrequently: true });
-    if (!context) throw new Error(`No 2D context for a ${width}x${height} canvas`);
-    context.textRendering = 'geometricPrecision';
-    context.imageSmoothingQuality = 'high';
-    return draw(context);
+    return draw(getContext(canvas));
   } finally {
     canvas.remove();
     // WebKit limits the total canvas memory, and frees it late unless the canvas is emptied.

@@ -1,4 +1,5 @@
 import type { Scene, SceneItem } from '../scene';
+import { getImageUri } from './deferredDrawings';
 import { encodePrintPictures } from './printPictures';
 import { readPageItems } from './scene';
 import { hasGlyphs, renderWordPicture } from './wordPictures';
@@ -16,7 +17,7 @@ export function exportScene(pages: HTMLElement[]): Scene {
 
   function exportItem(item: SceneItem<HTMLImageElement>, language: string): SceneItem<number> {
     if (item.kind === 'image') {
-      return { ...item, source: addImage(printPictures.get(item.source) ?? item.source.src) };
+      return { ...item, source: addImage(printPictures.get(item.source) ?? getImageUri(item.source)) };
     }
     if (item.kind === 'word' && !hasGlyphs(item)) {
       const picture = renderWordPicture(item, language);

@@ -1,4 +1,5 @@
 import type { SceneItem } from '../scene';
+import { paintSvg } from './drawing/paintSvg';
 
 export function paintItem(context: CanvasRenderingContext2D, item: SceneItem<HTMLImageElement>): void {
   if (item.kind === 'word') {
@@ -13,6 +14,8 @@ export function paintItem(context: CanvasRenderingContext2D, item: SceneItem<HTM
   if (item.kind === 'shape') {
     context.fillStyle = item.color;
     context.fill(new Path2D(item.path), 'evenodd');
+  } else if (item.source.dataset.svgUri) {
+    paintSvg(context, item.source.dataset.svgUri, item.rect);
   } else {
     const { x, y, width, height } = item.rect;
     context.drawImage(item.source, x, y, width, height);

@@ -5,6 +5,7 @@ import type { FitResult } from '../content';
 import { SHEET_CSS } from '../markup';
 import type { PageInput } from '../protocol';
 import { resolveContent } from './assets';
+import { deferDrawings } from './deferredDrawings';
 import { layOutPages } from './layout';
 
 export interface FittedPages {
@@ -43,7 +44,8 @@ export async function getFittedPages(
   cachedLayout = null;
   const design = getDesign(input.designId);
   const fit = layOutPages(container, resolveContent(input), design, options);
-  await Promise.all(Array.from(container.querySelectorAll('img'), waitForImage));
+  deferDrawings(container);
+  await Promise.all(Array.from(container.querySelectorAll<HTMLImageElement>('img[src]'), waitForImage));
   const pages = Array.from(container.children) as FittedPages['pages'];
   cachedLayout = { key, fittedPages: { design, fit, pages } };
   return cachedLayout.fittedPages;

@@ -3,15 +3,19 @@ import type { SheetContent } from '../content';
 import { getDocumentTitle } from '../documentTitle';
 import { SHEET_CSS } from '../markup';
 import { PAGE_HEIGHT_PX, PAGE_WIDTH_PX } from '../scene';
+import { cloneWithVectorDrawings } from './deferredDrawings';
 import { watchPinch, type Point } from './pinch';
+import { cloneWithRasterDrawings } from './rasterDrawings';
 
 const MAX_ZOOM = 4;
+const MAX_RASTER_WIDTH_PX = 1800;
 const MARGIN_PX = 20;
 const LIST_WIDTH_PX = PAGE_WIDTH_PX + 2 * MARGIN_PX;
 
 const VIEWER_CSS = /* CSS */ `
 .viewer { position: fixed; top: 0; left: 0; width: 100%; height: 100%; overflow: auto scroll; touch-action: pan-x pan-y; scrollbar-width: thin; scrollbar-color: #8888 transparent; }
 .viewer:focus-visible { outline-offset: -2px; }
+.page canvas { display: block; flex: none; }
 .viewer-extent { overflow: hidden; }
 .viewer-list { width: ${LIST_WIDTH_PX}px; padding-top: ${MARGIN_PX}px; transform-origin: 0 0; }
 .viewer-list > .page { margin: 0 ${MARGIN_PX}px ${MARGIN_PX}px; box-shadow: 0 2px 12px #0004; }`;
@@ -26,12 +30,26 @@ const viewer = appendBox(document.body, 'viewer');
 const extent = appendBox(viewer, 'viewer-extent');
 const pageList = appendBox(extent, 'viewer-list');
 let zoom = 1;
+/** Set while the drawings are canvases, which appear much sooner than SVG images but blur when enlarged. */
+let raster: { scale: number; pages: HTMLElement[] } | null = null;
+
+function getScale(): number {
+  return (viewer.clientWidth * zoom) / LIST_WIDTH_PX;
+}
+
+function replacePages(copies: HTMLElement[]): void {
+  pageList.textContent = '';
+  pageList.append(...copies);
+}
 
 function applyScale(): void {
-  const width = viewer.clientWidth * zoom;
-  const scale = width / LIST_WIDTH_PX;
+  const scale = getScale();
+  if (raster && scale > raster.scale) {
+    replacePages(raster.pages.map((page) => cloneWithVectorDrawings(page)));
+    raster = null;
+  }
   const listHeight = MARGIN_PX + pageList.childElementCount * (PAGE_HEIGHT_PX + MARGIN_PX);
-  extent.style.width = `${width}px`;
+  extent.style.width = `${LIST_WIDTH_PX * scale}px`;
   extent.style.height = `${listHeight * scale}px`;
   pageList.style.transform = `scale(${scale})`;
 }
@@ -58,8 +76,9 @@ export function showPages(
   viewer.tabIndex = 0;
   viewer.setAttribute('role', 'region');
   viewer.setAttribute('aria-label', document.title);
-  pageList.textContent = '';
-  pageList.append(...pages.map((page) => page.cloneNode(true)));
+  const scale = Math.min(getScale(), MAX_RASTER_WIDTH_PX / PAGE_WIDTH_PX / devicePixelRatio);
+  raster = { scale, pages };
+  replacePages(pages.map((page) => cloneWithRasterDrawings(page, scale * devicePixelRatio)));
   applyScale();
 }
 
