@@ -81,12 +81,11 @@ function collectText(
   nearbySection: Section,
 ): void {
   const [topic] = label.topics;
-  if (isFieldKey(topic)) {
-    const isRepeat = values.every((value, index) => collector.getLines(topic)[index] === value);
-    if (isRepeat) return;
-    if (!collector.hasField(topic) || LIST_KEYS.includes(topic)) return collector.addLines(topic, values);
+  if (isFieldKey(topic) && (!collector.hasField(topic) || LIST_KEYS.includes(topic))) {
+    collector.addLines(topic, values);
+  } else {
+    collector.addCustomLines(label.text, getTopicSection(topic) ?? nearbySection, values);
   }
-  collector.addCustomLines(label.text, getTopicSection(topic) ?? nearbySection, values);
 }
 
 /** Collects an entry about the candidate. An unknown label becomes a custom field in `nearbySection`. */

@@ -12,7 +12,11 @@ const OCCUPATION_KEYS: Partial<Record<Person, FieldKey>> = {
 };
 
 /** Adds `lines` to the field of the relative that `label` names. Brothers and sisters share one field. */
-function addToRelative(collector: FieldCollector, { person, text }: Label, lines: readonly string[]): void {
+export function addToRelative(
+  collector: FieldCollector,
+  { person, text }: Label,
+  lines: readonly string[],
+): void {
   const key = person === 'sibling' ? 'siblings' : person;
   if (isFieldKey(key)) collector.addLines(key, lines);
   else collector.addCustomLines(text, 'family', lines);

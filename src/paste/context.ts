@@ -95,13 +95,14 @@ function labelHeadline(entries: readonly Entry[]): readonly Entry[] {
 }
 
 /** Settles the topics that depend on an entry's position or value rather than on its label alone. */
-export function resolveTopics(entries: readonly Entry[]): Entry[] {
+export function resolveTopics(entries: readonly Entry[]): readonly Entry[] {
   const hasAddress = entries.some(({ label }) => hasTopic(label, 'address') && !isAboutRelative(label));
   let previous: Label | null = null;
-  return labelHeadline(entries).map((entry) => {
+  const resolvedEntries = entries.map((entry) => {
     const resolved = resolveEntry(entry, previous, hasAddress);
     if (isKnownLabel(resolved.label) && !hasTopic(resolved.label, 'age', 'horoscope'))
       previous = resolved.label;
     return resolved;
   });
+  return labelHeadline(resolvedEntries);
 }

@@ -1,11 +1,12 @@
 import { MAX_LABEL_LENGTH } from '../biodata/limits';
+import { startsWithHeaderPhrase } from './header';
 import {
   canBeValue,
   hasTopic,
   isAboutRelative,
   isKnownLabel,
   matchLabel,
-  matchMisspeltLabel,
+  matchApproximateLabel,
   type Label,
 } from './labels';
 import { LIST_NUMBER } from './lines';
@@ -28,6 +29,7 @@ export interface LabelMatch extends Span {
 }
 
 const MAX_LABEL_WORD_COUNT = 7;
+const MAX_INNER_LABEL_WORD_COUNT = 4;
 const MAX_UNKNOWN_LABEL_WORD_COUNT = 5;
 
 function hasExplicitSeparator({ separator }: Span): boolean {
@@ -73,7 +75,10 @@ function createUnknownLabel(text: string): Label | null {
     text.split(' ').length <= MAX_UNKNOWN_LABEL_WORD_COUNT &&
     !/[,!?।॥]| [-–—] /.test(text) &&
     text.includes('(') === text.includes(')');
-  return isPlausible && !/https?$/i.test(text) ? { text, person: null, topics: [] } : null;
+  const isUrlScheme = /https?$/i.test(text);
+  return isPlausible && !isUrlScheme && !startsWithHeaderPhrase(text)
+    ? { text, person: null, topics: [] }
+    : null;
 }
 
 /** "आयु 30" is an age, but "आयु. कमला" is an honorific and a name. */
@@ -91,7 +96,7 @@ function findLeadingLabel(line: string, tokens: readonly Token[]): LabelMatch | 
   )
     return known;
   return (
-    matchFirst(explicitSpans.slice(-2), matchMisspeltLabel) ??
+    matchFirst(explicitSpans.slice(-2), matchApproximateLabel) ??
     matchFirst(
       explicitSpans.filter((span) => span.separator === 'colon'),
       createUnknownLabel,
@@ -119,15 +124,14 @@ function startsField(match: LabelMatch, current: LabelMatch | undefined): boolea
   const { label, separator, delimiter } = match;
   if (hasTopic(label, 'addressPart', 'notLabel')) return false;
   const isNumeric = match.hasNumericValue && hasTopic(label, ...NUMERIC_TOPICS) && !isAboutRelative(label);
-  if (!current)
-    return delimiter !== null
-      ? hasExplicitSeparator(match) || isNumeric
-      : isNumeric && hasTopic(label, 'phone');
+  if (!current && delimiter !== null) return hasExplicitSeparator(match) || isNumeric;
+  if (!current) return separator === 'colon' || (isNumeric && hasTopic(label, 'phone'));
 
   const isFirstWordOfValue = match.start === current.valueStart;
   const repeatsTopic = label.topics[0] === current.label.topics[0] && label.person === current.label.person;
   const isBareName = hasTopic(label, 'name') && label.person === null;
-  if (isFirstWordOfValue && separator === 'colon') return !canBeValue(label);
+  if (isFirstWordOfValue && separator === 'colon')
+    return !(canBeValue(label) && hasTopic(current.label, 'occupation', 'property'));
   if (isFirstWordOfValue && isKnownLabel(current.label)) return separator === 'cell' && !canBeValue(label);
   if (delimiter === null && (repeatsTopic || isBareName)) return false;
 
@@ -176,7 +180,7 @@ function findDelimitedLabel(
       token.start < span.valueStart && findKnownInnerLabel(line, tokens.slice(index), current),
   );
   return (
-    matchFirst([span], matchMisspeltLabel) ??
+    matchFirst([span], matchApproximateLabel) ??
     (endsWithKnownLabel ? null : matchFirst([span], createUnknownLabel))
   );
 }
@@ -191,7 +195,7 @@ export function findLabels(line: string): LabelMatch[] {
   tokens.forEach((token, index) => {
     const current = matches[matches.length - 1];
     if (token.start === 0 || token.isBracketed || token.start < (current?.valueStart ?? 0)) return;
-    const window = tokens.slice(index, index + MAX_LABEL_WORD_COUNT);
+    const window = tokens.slice(index, index + MAX_INNER_LABEL_WORD_COUNT);
     const match = findKnownInnerLabel(line, window, current) ?? findDelimitedLabel(line, window, current);
     if (match) matches.push(match);
   });

@@ -25,32 +25,29 @@ function findUsualSeparator(segments: readonly Segment[]): Separator | null {
   return [...counts].sort(([, left], [, right]) => right - left)[0]?.[0] ?? null;
 }
 
-/** Ordinary text can look like a label: "Pune - 411001", or "Business" on a line of its own. */
+function couldBeValue(segment: Segment | undefined): boolean {
+  if (!segment?.label) return segment !== undefined;
+  return segment.separator === 'space' || (segment.value === '' && canBeValue(segment.label));
+}
+
+/** Ordinary text can look like a label: "Pune - 411001", or "Business" with no value below it. */
 function isFalseLabel(
   { label, separator, value }: Segment,
   next: Segment | undefined,
   usualSeparator: Separator | null,
 ): boolean {
   if (!label) return false;
-  if (isKnownLabel(label))
-    return (
-      separator === 'end' &&
-      canBeValue(label) &&
-      !(
-        next &&
-        (next.label === null || next.separator === 'space' || (canBeValue(next.label) && next.value === ''))
-      )
-    );
+  if (isKnownLabel(label)) return separator === 'end' && canBeValue(label) && !couldBeValue(next);
   return separator !== 'colon' && (separator !== usualSeparator || value === '');
 }
 
-function appendSegment(entry: Entry, segment: Segment): void {
-  const isSameLine = segment.line === entry.lastLine && entry.values.length > 0;
-  entry.values.push(
-    isSameLine ? `${entry.values.pop()?.replace(/,$/, '')}, ${segment.source}` : segment.source,
-  );
-  entry.sources.push(segment.source);
-  entry.lastLine = segment.line;
+function appendSegment(entry: Entry, { line, source }: Segment): void {
+  // Only the first segment's value has had its trailing comma trimmed.
+  const joiner = entry.sources.length === 1 && entry.sources[0]?.endsWith(',') ? ', ' : ' ';
+  const lineStart = line === entry.lastLine ? entry.values.pop() : undefined;
+  entry.values.push(lineStart === undefined ? source : lineStart + joiner + source);
+  entry.sources.push(source);
+  entry.lastLine = line;
 }
 
 /** Joins each label with all the lines of its value, and consumes section headings. */

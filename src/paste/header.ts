@@ -36,6 +36,11 @@ function splitHeaderPhrases(text: string): HeaderPhrase[] {
   return phrases;
 }
 
+export function startsWithHeaderPhrase(text: string): boolean {
+  const words = foldWords(text).slice(0, MAX_PHRASE_WORD_COUNT);
+  return words.some((_, index) => HEADER_INDEX.has(words.slice(0, index + 1).join('')));
+}
+
 function chooseHeaderLine(phrases: readonly HeaderPhrase[]): PastedHeader {
   const kinds = new Set(phrases.map(({ kind }) => kind));
   if (kinds.has('jaibhim') && kinds.has('namo')) return { headerLineKey: 'jaibhim_namo' };

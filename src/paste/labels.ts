@@ -5,10 +5,11 @@ import {
   findNearestMeaning,
   foldText,
   foldWords,
+  WORD,
   type PhraseIndex,
 } from './phrases';
 import { PEOPLE, PERSON_DETAIL_WORDS, POSSESSIVES, type Person } from './vocabulary/people';
-import { CONJUNCTIONS, LABELS_USED_AS_VALUES } from './vocabulary/prose';
+import { CONJUNCTIONS, LABELS_USED_AS_VALUES, NEUTRAL_LABEL_WORDS } from './vocabulary/prose';
 import { FIELD_SYNONYMS, OTHER_TOPICS, type Topic } from './vocabulary/topics';
 
 export interface Label {
@@ -28,6 +29,9 @@ const PERSON_INDEX = buildPhraseIndex<Person>(PEOPLE);
 const POSSESSIVE_ENDINGS = ['', ...buildPhraseSet(...Object.values(POSSESSIVES))];
 const DETAIL_WORDS = buildPhraseSet(PERSON_DETAIL_WORDS);
 const VALUE_LIKE_LABELS = buildPhraseSet(LABELS_USED_AS_VALUES);
+const NEUTRAL_WORD_SET = buildPhraseSet(NEUTRAL_LABEL_WORDS);
+const TRAILING_OF = new RegExp(`of(?:${foldText('the')})?$`);
+const MIN_JOINED_TOPIC_LENGTH = 3;
 const CONJUNCTION = new RegExp(`[/&,+]| (?:${CONJUNCTIONS.join('|')}) `, 'i');
 
 /** Fields whose labels are read as a person and a topic, so that they follow the rules for relatives. */
@@ -51,24 +55,40 @@ export function findPerson(folded: string, lookup: Lookup = findExactMeaning): P
     .find((person) => person !== undefined);
 }
 
-function matchPersonAndTopic(personWords: string[], topicWords: string[], lookup: Lookup): Meaning | null {
-  const person = findPerson(personWords.join(''), lookup);
+function findTopic(folded: string, lookup: Lookup): Topic | undefined {
+  const topic = lookup(TOPIC_INDEX, folded);
+  return topic && RELATIVE_FIELD_KEYS.includes(topic) ? undefined : topic;
+}
+
+function matchPersonAndTopic(foldedPerson: string, foldedTopic: string, lookup: Lookup): Meaning | null {
+  const person = findPerson(foldedPerson, lookup);
   if (!person) return null;
-  const folded = topicWords.join('').replace(/of(?:te)?$/, '');
-  const topic = DETAIL_WORDS.has(folded) ? 'name' : lookup(TOPIC_INDEX, folded);
-  return topic && !RELATIVE_FIELD_KEYS.includes(topic) ? { person, topics: [topic] } : null;
+  const topic = DETAIL_WORDS.has(foldedTopic) ? 'name' : findTopic(foldedTopic, lookup);
+  return topic ? { person, topics: [topic] } : null;
+}
+
+/** Matches a person and a topic typed without a space between them. */
+function matchJoinedWords(folded: string): Meaning | null {
+  for (let index = 1; index < folded.length; index++) {
+    const meaning = matchPersonAndTopic(folded.slice(0, index), folded.slice(index), findExactMeaning);
+    if (meaning && folded.length - index >= MIN_JOINED_TOPIC_LENGTH) return meaning;
+  }
+  return null;
 }
 
 /** Matches a topic, a person, or both in either order: "Father's name", "Name of the father". */
 function matchSingle(text: string, lookup: Lookup): Meaning | null {
   const words = foldWords(text);
-  const topic = lookup(TOPIC_INDEX, words.join(''));
-  if (topic && !RELATIVE_FIELD_KEYS.includes(topic)) return { person: null, topics: [topic] };
+  const topic = findTopic(words.join(''), lookup);
+  if (topic) return { person: null, topics: [topic] };
   const person = findPerson(words.join(''), lookup);
   if (person) return { person, topics: ['name'] };
   for (let index = 1; index < words.length; index++) {
-    const [head, tail] = [words.slice(0, index), words.slice(index)];
-    const meaning = matchPersonAndTopic(head, tail, lookup) ?? matchPersonAndTopic(tail, head, lookup);
+    const head = words.slice(0, index).join('');
+    const tail = words.slice(index).join('');
+    const meaning =
+      matchPersonAndTopic(head, tail, lookup) ??
+      matchPersonAndTopic(tail, head.replace(TRAILING_OF, ''), lookup);
     if (meaning) return meaning;
   }
   return null;
@@ -109,9 +129,16 @@ export function matchLabel(text: string): Label | null {
   return matchWith(text, findExactMeaning);
 }
 
-/** Like `matchLabel`, but allows one or two wrong letters. */
-export function matchMisspeltLabel(text: string): Label | null {
-  return matchLabel(text) ?? matchWith(text, findNearestMeaning);
+/** Like `matchLabel`, but allows neutral words such as "current", wrong letters and a missing space. */
+export function matchApproximateLabel(text: string): Label | null {
+  const essentialText = text.replace(WORD, (word) => (NEUTRAL_WORD_SET.has(foldText(word)) ? '' : word));
+  const variants = [...new Set([text, essentialText])];
+  for (const lookup of [findExactMeaning, findNearestMeaning]) {
+    const label = variants.map((variant) => matchWith(variant, lookup)).find((match) => match !== null);
+    if (label) return { ...label, text };
+  }
+  const meaning = matchJoinedWords(foldText(text));
+  return meaning && { ...meaning, text };
 }
 
 /** Tests the first topic of `label`. */
@@ -127,8 +154,10 @@ export function isAboutRelative(label: Label | null | undefined): boolean {
   return (label?.person ?? 'candidate') !== 'candidate';
 }
 
+/** Whether `label` is also a common answer, such as "Business" or "स्वतःचा व्यवसाय". */
 export function canBeValue(label: Label): boolean {
-  return VALUE_LIKE_LABELS.has(foldText(label.text));
+  const endsWithAnswer = VALUE_LIKE_LABELS.has(foldWords(label.text).pop() ?? '');
+  return endsWithAnswer && !isAboutRelative(label) && !label.text.includes('/');
 }
 
 /** Whether any topic of `label` is the date or time of birth. */

@@ -3,7 +3,7 @@ import { DAY_PERIOD_NAMES, MONTH_NAMES } from '../i18n/words/calendar';
 import { FIELD_LABELS } from '../i18n/words/fieldLabels';
 import { SECTION_HEADINGS } from '../i18n/words/page';
 import { isKnownLabel } from './labels';
-import { splitWords } from './phrases';
+import { foldWords } from './phrases';
 import type { Segment } from './segments';
 import { PEOPLE, POSSESSIVES } from './vocabulary/people';
 import { FIELD_SYNONYMS, OTHER_TOPICS } from './vocabulary/topics';
@@ -19,8 +19,8 @@ const TABLES: readonly Localized[] = [
   [POSSESSIVES],
 ].flatMap((table) => Object.values(table));
 
-const MARATHI_WORDS = new Set(TABLES.flatMap(({ mr }) => splitWords(mr)));
-const HINDI_WORDS = new Set(TABLES.flatMap(({ hi }) => splitWords(hi)));
+const MARATHI_WORDS = new Set(TABLES.flatMap(({ mr }) => foldWords(mr)));
+const HINDI_WORDS = new Set(TABLES.flatMap(({ hi }) => foldWords(hi)));
 
 /** Positive for Hindi, negative for Marathi. */
 function scoreHindi(words: readonly string[]): number {
@@ -33,9 +33,9 @@ function scoreHindi(words: readonly string[]): number {
 /** The labels decide, since values mix scripts. Roman-script labels count as English. */
 export function detectLanguage(segments: readonly Segment[]): Language {
   const labels = segments.flatMap(({ label }) => (label && isKnownLabel(label) ? label.text : []));
-  const allWords = segments.flatMap(({ source }) => splitWords(source));
+  const allWords = segments.flatMap(({ source }) => foldWords(source));
   const samples = labels.length > 0 ? labels : allWords;
   const latinCount = samples.filter((sample) => /^[a-z]/i.test(sample)).length;
   if (latinCount > samples.length / 2) return 'en';
-  return (scoreHindi(labels.flatMap(splitWords)) || scoreHindi(allWords)) > 0 ? 'hi' : 'mr';
+  return (scoreHindi(labels.flatMap(foldWords)) || scoreHindi(allWords)) > 0 ? 'hi' : 'mr';
 }

@@ -18,7 +18,8 @@ const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const PICTOGRAPH =
   /(?:\d\uFE0F?\u20E3|[\uD83C-\uD83E][\uDC00-\uDFFF]|[•‣⁃\u2190-\u21FF\u2300-\u27FF\u2900-\u2BFF\uE000-\uF8FF])[\uFE0F\u200D]*/g;
 const CELL_GAP = /[\t|]|[ \u00A0]{3,}/;
-const BULLET = /^[\s\-–—>·#=:：~.]+/;
+/** Punctuation, or a list letter such as "a)" or "(iv)". */
+const BULLET = /^[\s\-–—>·#=:：~.]+|^\(?(?:[a-zअबकडइ]|[ivx]{2,4})\)(?= ?[a-z\u0900-\u097F])/i;
 const TAB_WIDTH = 4;
 const MIN_NESTING_INDENT = 2;
 /** Above this share of lines after a blank line, the text is double-spaced. */

@@ -1,6 +1,6 @@
 import type { Entry } from './entry';
 import { hasTopic, isAboutRelative, isKnownLabel } from './labels';
-import { isIndentedUnder, isNestedUnder } from './lines';
+import { isIndentedUnder, isNestedUnder, LIST_NUMBER } from './lines';
 import { buildPhraseSet, containsWord, foldText, foldWords } from './phrases';
 import { WORK_TOPICS } from './topics';
 import { CONTACT_WORDS } from './vocabulary/prose';
@@ -75,7 +75,8 @@ function judgeByLayout(entry: Entry, { relative, lastEntry }: Scope): boolean | 
 function isRelativesPhone(entry: Entry, scope: Scope, evidence: Evidence): boolean {
   const { candidateHasTopic, relativeHasLabel, recursLater, next } = evidence;
   const precedesRelative = isAboutRelative(next?.label) && hasTopic(next?.label, 'name');
-  if (isFamilyContact(entry)) return recursLater && entry.values.length > 0;
+  if (isFamilyContact(entry))
+    return recursLater || (precedesRelative && scope.topics.size > 0) || relativeHasLabel;
   return (
     candidateHasTopic ||
     relativeHasLabel ||
@@ -91,7 +92,8 @@ function judgeByTopic(entry: Entry, scope: Scope, evidence: Evidence): boolean {
   const { relative, topics } = scope;
   const { candidateHasTopic, recursLater } = evidence;
   const isDetached = line.startsParagraph && !relative.line.startsParagraph;
-  const isInFamilyBlock = section === 'family' || topics.has('name');
+  const isInOwnParagraph = relative.line.startsParagraph && !line.startsParagraph;
+  const isInFamilyBlock = section === 'family' || topics.has('name') || isInOwnParagraph;
   const isNamedSibling = relative.label?.person === 'sibling' && introducesPerson(scope);
 
   if (hasTopic(label, 'name')) {
@@ -123,6 +125,11 @@ function describesRelative(entry: Entry, scope: Scope, evidence: Evidence): bool
   return canDescribeRelative && (judgeByLayout(entry, scope) ?? judgeByTopic(entry, scope, evidence));
 }
 
+/** "2) Ajay" after the details of "1) Amit". */
+function isNumberedItem({ line }: Entry): boolean {
+  return LIST_NUMBER.test(line.text) && foldText(line.text) !== '' && !line.startsParagraph;
+}
+
 /** Sets `owner` on each entry that describes the relative named before it rather than the candidate. */
 export function assignOwners(entries: readonly Entry[]): Entry[] {
   const lastIndexByTopic = new Map<Topic | undefined, number>();
@@ -130,12 +137,16 @@ export function assignOwners(entries: readonly Entry[]): Entry[] {
     if (!isAboutRelative(entry.label) && entry.values.length > 0)
       lastIndexByTopic.set(getTopic(entry), index);
   });
-  const candidateTopics = new Set<Topic | undefined>();
+  const candidateTopics = new Set(entries.filter(({ label }) => label?.person === 'candidate').map(getTopic));
   const relativeLabels = new Set<string>();
   let scope: Scope | null = null;
 
   return entries.map((entry, index) => {
     if (entry.followsHeading) scope = null;
+    if (scope && !entry.label && isNumberedItem(entry)) {
+      scope.topics.clear();
+      return { ...entry, owner: scope.relative };
+    }
     if (!entry.label || !isKnownLabel(entry.label)) return entry;
     const topic = getTopic(entry);
     if (isAboutRelative(entry.label)) {

@@ -13,6 +13,7 @@ const FOLDED_SPELLING = new RegExp(Object.keys(FOLDED_SPELLINGS).join('|'), 'g')
 /** Chandrabindu, anusvara, nukta, virama and joiners. */
 const OPTIONAL_MARK = /[\u0901\u0902\u093C\u094D\u200C\u200D]/g;
 
+const MIN_LENGTH_FOR_TRANSPOSITION = 4;
 const MIN_LENGTH_FOR_ONE_TYPO = 5;
 const MIN_LENGTH_FOR_TWO_TYPOS = 9;
 
@@ -72,12 +73,21 @@ export function buildPhraseIndex<Meaning extends string>(
   return index;
 }
 
+function listTranspositions(text: string): string[] {
+  return Array.from(
+    text.slice(1),
+    (letter, index) => text.slice(0, index) + letter + text[index] + text.slice(index + 2),
+  );
+}
+
 /** Returns the meaning of the phrases nearest to `folded`, unless they are too distant or disagree. */
 export function findNearestMeaning<Meaning>(
   index: PhraseIndex<Meaning>,
   folded: string,
 ): Meaning | undefined {
-  if (index.has(folded) || folded.length < MIN_LENGTH_FOR_ONE_TYPO) return index.get(folded);
+  if (index.has(folded) || folded.length < MIN_LENGTH_FOR_TRANSPOSITION) return index.get(folded);
+  const transposed = listTranspositions(folded).find((phrase) => index.has(phrase));
+  if (transposed || folded.length < MIN_LENGTH_FOR_ONE_TYPO) return index.get(transposed ?? folded);
   let maxDistance = folded.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
   const meanings = new Set<Meaning>();
   index.forEach((meaning, phrase) => {

@@ -10,17 +10,18 @@ export type PasteProblem = 'too-long' | 'legacy-font' | 'not-a-biodata';
  */
 const LEGACY_WORD =
   /[a-z][A-Z]|[A-Za-z][{}[\];^~][A-Za-z]|[\u00A1-\u00AC\u00C0-\u00FF]|^(?:uke|uko|irk|firk|ekrk|naava)\b/;
-const MIN_LEGACY_WORD_COUNT = 2;
-const MIN_LEGACY_WORD_RATIO = 0.15;
-/** With this many labels, text is readable whatever else it holds. */
-const CONVINCING_LABEL_COUNT = 3;
+/** Text with readable labels needs more evidence, since "PhD" looks like a legacy word too. */
+const LEGACY_THRESHOLDS = {
+  withoutLabels: { wordCount: 2, ratio: 0.15 },
+  withLabels: { wordCount: 6, ratio: 0.35 },
+};
 
-function isLegacyFont(text: string): boolean {
+function isLegacyFont(text: string, threshold: { wordCount: number; ratio: number }): boolean {
   const words = text
     .split(/\s+/)
     .filter((word) => /[A-Za-z\u00C0-\u097F]/.test(word) && !word.includes('://'));
   const legacyCount = words.filter((word) => LEGACY_WORD.test(word)).length;
-  return legacyCount >= MIN_LEGACY_WORD_COUNT && legacyCount >= words.length * MIN_LEGACY_WORD_RATIO;
+  return legacyCount >= threshold.wordCount && legacyCount >= words.length * threshold.ratio;
 }
 
 /** An address or a number does not count, since any notice has them. */
@@ -31,13 +32,18 @@ function isBiodataEntry({ label, values }: Entry): boolean {
   return isAboutPerson && values.length > 0 && label?.text !== '';
 }
 
-export function findProblem(text: string, entries: readonly Entry[]): PasteProblem | null {
+/** A sentence can start with "Mother" or "Work", so labels without a separator count only in numbers. */
+function isBiodata(entries: readonly Entry[]): boolean {
   const biodataEntries = entries.filter(isBiodataEntry);
-  if (biodataEntries.length >= CONVINCING_LABEL_COUNT) return null;
-  if (isLegacyFont(text)) return 'legacy-font';
-  // A sentence can start with "Mother" or "Work", so labels without a separator need the name among them.
   const hasName = biodataEntries.some(({ label }) => hasTopic(label, 'name') && !label?.person);
-  const isBiodata =
-    biodataEntries.some(({ separator }) => separator !== 'space') || (hasName && biodataEntries.length > 1);
-  return isBiodata ? null : 'not-a-biodata';
+  const minEntryCount = hasName ? 2 : 3;
+  return (
+    biodataEntries.length >= minEntryCount || biodataEntries.some(({ separator }) => separator !== 'space')
+  );
+}
+
+export function findProblem(text: string, entries: readonly Entry[]): PasteProblem | null {
+  const hasLabels = isBiodata(entries);
+  if (isLegacyFont(text, LEGACY_THRESHOLDS[hasLabels ? 'withLabels' : 'withoutLabels'])) return 'legacy-font';
+  return hasLabels ? null : 'not-a-biodata';
 }

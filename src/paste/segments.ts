@@ -22,8 +22,9 @@ function flattenCells(text: string): string {
   return text.replace(/\t/g, ' ').trim();
 }
 
-function cleanValue(text: string): string {
-  return hasContent(text) ? trimCharacters(flattenCells(text), ' ,;').replace(/ \/$/, '') : '';
+function cleanValue(text: string, precedesLabel: boolean): string {
+  const value = hasContent(text) ? trimCharacters(flattenCells(text), ' ,;') : '';
+  return precedesLabel ? value.replace(/ \/$| ?।$/, '') : value;
 }
 
 export function splitSegments(line: Line): Segment[] {
@@ -38,7 +39,7 @@ export function splitSegments(line: Line): Segment[] {
     return {
       label,
       separator,
-      value: cleanValue(line.text.slice(valueStart, end)),
+      value: cleanValue(line.text.slice(valueStart, end), end !== undefined),
       source,
       line,
       startsLine,

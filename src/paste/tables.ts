@@ -1,12 +1,21 @@
-import { canBeValue } from './labels';
+import { MAX_LABEL_LENGTH } from '../biodata/limits';
+import { allowsSeveralLines } from './continuation';
+import { canBeValue, hasTopic, isAboutRelative, matchLabel } from './labels';
 import type { Line } from './lines';
+import { hasDigit, trimCharacters } from './punctuation';
 import { splitSegments } from './segments';
 
 const MIN_STACKED_LABEL_COUNT = 3;
+const INNER_SEPARATOR = /[\t:：=ः–—]| -|- /;
 
-function isBareLabel(line: Line): boolean {
-  const [segment, ...others] = splitSegments(line);
-  return others.length === 0 && segment?.value === '' && segment.label !== null;
+function isBareLabel({ text }: Line): boolean {
+  const labelText = trimCharacters(text);
+  return (
+    labelText.length <= MAX_LABEL_LENGTH &&
+    !hasDigit(labelText) &&
+    !INNER_SEPARATOR.test(labelText) &&
+    matchLabel(labelText) !== null
+  );
 }
 
 function splitCells(line: Line): Line[] {
@@ -14,7 +23,10 @@ function splitCells(line: Line): Line[] {
 }
 
 function joinPairs(labels: readonly Line[], values: readonly Line[]): Line[] {
-  return labels.map((label, index) => ({ ...label, text: `${label.text} : ${values[index]?.text}` }));
+  return labels.map((label, index) => ({
+    ...label,
+    text: `${trimCharacters(label.text)} : ${values[index]?.text}`,
+  }));
 }
 
 function isValue(line: Line): boolean {
@@ -43,6 +55,14 @@ function unfoldHeaderRows(lines: readonly Line[]): Line[] {
   });
 }
 
+/** Blank labels above a three-line address have the shape of two columns too. */
+function canBeLabelColumn(lines: readonly Line[]): boolean {
+  if (lines.length < MIN_STACKED_LABEL_COUNT) return false;
+  const labels = lines.flatMap(({ text }) => matchLabel(trimCharacters(text)) ?? []);
+  const startsWithName = hasTopic(labels[0], 'name') && !isAboutRelative(labels[0]);
+  return startsWithName || !labels.slice(-1).some(allowsSeveralLines);
+}
+
 /** Rewrites a column of labels followed by a column of as many values, as copied from a PDF. */
 function unfoldStackedColumns(lines: readonly Line[]): Line[] {
   const isLabel = lines.map(isBareLabel);
@@ -53,8 +73,7 @@ function unfoldStackedColumns(lines: readonly Line[]): Line[] {
     while (isLabel[start] && isLabel[end]) end++;
     const labels = lines.slice(start, end);
     const values = lines.slice(end, end + labels.length);
-    const isTable =
-      labels.length >= MIN_STACKED_LABEL_COUNT && values.length === labels.length && values.every(isValue);
+    const isTable = canBeLabelColumn(labels) && values.length === labels.length && values.every(isValue);
     chunks.push(isTable ? joinPairs(labels, values) : labels);
     start = isTable ? end + values.length : end;
   }

@@ -18,7 +18,10 @@ export interface Token {
 
 /** Hindi abbreviates with a zero ("मो0 नं0"), and lists number their labels ("Mobile 2"). */
 const SEPARATOR_PATTERNS: readonly [Separator, RegExp][] = [
-  ['colon', /^([.॰]?(?: ?\(?[\d०-९](?! ?[:ः] ?[\d०-९]{2}(?![\d०-९])))?\)?)\s?(?:[-–.]+\s?)?[:：=ः](?:\s?[:：=>]|\s?[-–—]+)*\s?/],
+  [
+    'colon',
+    /^([.॰]?(?: ?\(?[\d०-९](?! ?[:ः] ?[\d०-९]{2}(?![\d०-९])))?\)?)\s?(?:[-–.]+\s?)?[:：=ः](?:\s?[:：=>]|\s?[-–—]+)*\s?/,
+  ],
   ['dash', /^([.॰0०]?\)?)\s?(?:[-–—−>»~;]+|\.{2,}|…[….]*)\s?/],
   ['cell', /^([.॰0०]?\)?)\t/],
   ['space', /^([.॰0०]?\)?) |^(\.)/],

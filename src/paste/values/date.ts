@@ -13,7 +13,7 @@ const MONTH_INDEX = buildPhraseIndex<string>(
 const GAP = "[\\s/.,'’\\\\–-]";
 const DAY = '(\\d{1,2})(?: ?(?:st|nd|rd|th))?(?: of)?';
 const MONTH_NAME = '([a-z\\u0900-\\u0963\\u200C\\u200D]{2,12})';
-const YEAR = '(\\d{4}|\\d{2})(?![\\d:])';
+const YEAR = '(?:सन्? )?(\\d{4}|\\d{2})(?![\\d:])';
 
 /** Each notation with the capture groups of its year, month and day. */
 const NOTATIONS = [
@@ -59,6 +59,8 @@ function findDate(text: string): Reading | null {
 /** Reads a day-first date. Returns `null` if `text` has none, an impossible one, or several. */
 export function readDate(text: string): Reading | null {
   const date = text.length <= MAX_READING_LENGTH ? findDate(text) : null;
-  if (!date || offersAlternative(date.remainder) || findDate(removeBracketed(date.remainder))) return null;
+  if (!date || offersAlternative(date.remainder)) return null;
+  const hasSecondDay = /^[\d०-९]{1,2}$/.test(date.remainder);
+  if (hasSecondDay || findDate(removeBracketed(date.remainder))) return null;
   return { ...date, remainder: removeAge(date.remainder) };
 }

@@ -55,10 +55,11 @@ export function readTime(typedText: string): Reading | null {
   if (!match) return null;
   const [clock, hourText = '', minuteText] = match;
   const rest = removeRange(text, match.index, match.index + clock.length);
-  const hasAmbiguousMinute = /\d\.\d$/.test(clock);
-  if (hasAmbiguousMinute || hasDigit(removeBracketed(rest)) || offersAlternative(rest)) return null;
-
   const [hour, minute] = [Number(hourText), Number(minuteText ?? 0)];
+  // "7.5" can be five or thirty minutes past, and "10-11" can be a range of hours.
+  const isAmbiguous = /\d[.,-]\d$/.test(clock) || (clock.includes('-') && minuteText === String(hour + 1));
+  if (isAmbiguous || hasDigit(removeBracketed(rest)) || offersAlternative(rest)) return null;
+
   const periods = foldWords(rest).flatMap((word) => PERIOD_INDEX.get(word) ?? []);
   const is24Hour = minuteText !== undefined && (hour > 12 || hourText.startsWith('0'));
   const times =

@@ -10,19 +10,23 @@ export const PEOPLE = {
   father: {
     mr: 'वडील, वडिलां, पित्या, बाबा',
     hi: 'पिता [जी|श्री], पापा',
-    en: 'father, dad, vadil, vadila, vadilan, pita [ji]',
+    en: 'father, dad, papa, baba, vadil, vadila, vadilan, pita [ji]',
   },
-  mother: { mr: 'आई, मातोश्री, माते', hi: 'माता [जी|श्री], माँ, मम्मी', en: 'mother, mom, aai, aie, mata [ji]' },
+  mother: {
+    mr: 'आई, मातोश्री, माते',
+    hi: 'माता [जी|श्री], माँ, मम्मी',
+    en: 'mother, mom, mummy, aai, aie, aayi, mata [ji]',
+  },
   siblings: {
     mr: '[एकूण] भावंडे|भावंड|भावंडां, भाऊ बहीण|बहिणी, बहीण भाऊ',
     hi: 'भाई बहन|बहनें|बहिन|बहनों, बहन भाई',
-    en: '[no|number] [of] sibling, brother|brothers sister, bhavande, bhavand, bhau bahin, bhai bahan|behen',
+    en: '[no|number] [of] sibling, brother|brothers sister, bhavande, bhavand, bhau bahin, bhai bahan|behen|behan',
   },
   sibling: {
-    mr: `[मोठा|मोठे|मोठ्या|लहान|धाकटा|छोटा|सख्खा|एकूण] भाऊ|भावा|बंधू,
-      [मोठी|मोठ्या|लहान|धाकटी|छोटी|सख्खी|एकूण] बहीण|बहिणी|भगिनी`,
-    hi: '[बड़ा|बड़े|छोटा|छोटे] भाई|भाइयों|भैया, [बड़ी|छोटी] बहन|बहनें|बहनों|दीदी',
-    en: `[elder|younger|older|big|twin|married|unmarried|total] brother|sister, no|number of brother|sister,
+    mr: `[मोठा|मोठे|मोठ्या|लहान|धाकटा|छोटा|सख्खा|थोरला|विवाहित|अविवाहित|एकूण] भाऊ|भावा|बंधू,
+      [मोठी|मोठ्या|लहान|धाकटी|छोटी|सख्खी|थोरली|विवाहित|अविवाहित|एकूण] बहीण|बहिणी|भगिनी`,
+    hi: '[बड़ा|बड़े|छोटा|छोटे|विवाहित|अविवाहित] भाई|भाइयों|भैया, [बड़ी|छोटी|विवाहित|अविवाहित] बहन|बहनें|बहनों|दीदी',
+    en: `[elder|younger|older|big|twin|married|unmarried|total] brother|sister|bro|sis, no|number of brother|sister,
       [motha|mothi|lahan|bada|bade|badi|chota|choti] bhau|bhava|bahin|bahini|bhai|bahan|behen|behan`,
   },
   maternalUncle: { mr: 'मामा', hi: 'मामा [जी]', en: 'maternal uncle, mama [ji]' },
@@ -33,8 +37,8 @@ export const PEOPLE = {
   },
   otherRelative: {
     mr: `आजोबा, आजी, आत्या, मावशी, मावसा, मामी, काकू, वहिनी, भावजय, भाऊजी, भावजी, दाजी, मेहुणे, मेहुणा, जावई, पालक,
-      पालकां, चुलत|मामे|मावस|आते भाऊ|बहीण|काका|मामा, मोठे वडील|बाबा|काका`,
-    hi: 'दादा|दादी|नाना|नानी|ताऊ|बुआ|फूफा|मौसा|मौसी|जीजा|भाभी|चाची|मामी [जी], अभिभावक',
+      पालकां, चुलत|मामे|मावस|आते भाऊ|बहीण|काका|मामा, मोठे वडील|बाबा|काका, आई वडील|वडिलां|बाबा`,
+    hi: 'दादा|दादी|नाना|नानी|ताऊ|बुआ|फूफा|मौसा|मौसी|जीजा|भाभी|चाची|मामी [जी], अभिभावक, माता पिता',
     en: `[maternal|paternal] grandfather|grandmother|grandparent|aunt, uncle, cousin, guardian, parent,
       brother|sister in law, ajoba, aji, atya, mavshi`,
   },
@@ -45,7 +49,7 @@ export type Person = keyof typeof PEOPLE;
 export const POSSESSIVES: Localized = {
   mr: 'चे, चा, ची, च्या, चं',
   hi: 'का, की, के',
-  en: 's, che, cha, chi, ka, ki, ke',
+  en: 's, ch, che, chya, cha, chi, ka, ki, ke',
 };
 
 /** Words that add nothing to a person's label: "Father's details" means "Father". */

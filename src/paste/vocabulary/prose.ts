@@ -35,6 +35,12 @@ export const HONORIFICS = `आयु, आयुष्मान, आयुष्�
 
 export const CONJUNCTIONS = ['व', 'आणि', 'और', 'एवं', 'तथा', 'किंवा', 'and', 'or', 'va'];
 
+/** Words that can be dropped from any label without changing its topic or its person. */
+export const NEUTRAL_LABEL_WORDS = `सध्या, सध्याचा, सध्याची, सध्याचे, सद्याचा, हल्लीचा, माझा, माझी, माझे, संपूर्ण, पूर्ण, एकूण,
+  अंदाजे, वैयक्तिक, संपर्कासाठी, तपशील, माहिती, वर्तमान, में, का, की, के, मेरा, मेरी, पूरा, कुल, उच्चतम, विवरण, हेतु,
+  current, currently, present, presently, my, his, her, the, own, personal, primary, full, complete, exact,
+  total, approx, details, detail, info, sadhyacha, sadhyachi, vartaman`;
+
 /** Labels that are also a common answer, as in "Occupation: Business". */
 export const LABELS_USED_AS_VALUES =
   'शेती, खेती, घर, नोकरी, नौकरी, व्यवसाय, व्यापार, जॉब, पदवी, पढ़ाई, business, service, job, working, degree, sheti';

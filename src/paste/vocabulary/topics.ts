@@ -6,7 +6,7 @@ import type { Localized } from '../../i18n/language';
 export const FIELD_SYNONYMS = {
   name: {
     mr: '[माझे] [संपूर्ण|पूर्ण] नाव',
-    hi: '[मेरा] [पूरा|शुभ] नाम',
+    hi: '[मेरा] [पूरा|शुभ] नाम, [फुल] नेम',
     en: '[full] name, name in full, biodata of, [purna|sampurna|pura] nav|nam|naw|nanv',
   },
   birthDate: {
@@ -17,17 +17,17 @@ export const FIELD_SYNONYMS = {
   birthTime: {
     mr: 'जन्म|जन्माची|ज वेळ|टाईम',
     hi: 'जन्म [का] समय',
-    en: 'tob, birth time|timing, janm|janma|janam vel|samay|time',
+    en: 'tob, birth time|timing, janm|janma|janam|janmachi vel|samay|time',
   },
   birthPlace: {
     mr: 'जन्म|जन्माचे ठिकाण|स्थळ|गाव|स्थान|भूमी',
     hi: 'जन्म [का] स्थान|स्थल',
-    en: 'pob, birth place|city|town|location, born in, janm|janma|janam thikan|sthal|sthan|gav|gaon|place',
+    en: 'pob, birth place|city|town|location, born in|at, janm|janma|janam thikan|sthal|sthan|gav|gaon|place',
   },
   height: { mr: 'हाईट', hi: 'ऊँचाई, लंबाई, लम्बाई, हाइट', en: 'ht, hight, unchi, uchi, unchai, lambai, kad' },
   complexion: {
     mr: 'रंग [रूप]',
-    hi: 'वर्ण, रंगत',
+    hi: 'वर्ण, रंगत, कलर',
     en: '[skin] colour|color|complexion, skin [tone], varn, varna, rang',
   },
   bloodGroup: {
@@ -43,7 +43,7 @@ export const FIELD_SYNONYMS = {
   maritalStatus: {
     mr: 'वैवाहिक|विवाह स्थिती|दर्जा',
     hi: 'वैवाहिक|विवाह स्थिति',
-    en: 'marital, marriage|martial|married status, vaivahik sthiti',
+    en: 'marital, [marriage|martial|married] status, vaivahik sthiti',
   },
   expectations: {
     mr: '[जोडीदाराबद्दल|जोडीदाराकडून|जोडीदाराविषयी|जोडीदाराबाबत|जोडीदाराच्या|वधूबद्दल|वराबद्दल] अपेक्षा',
@@ -56,28 +56,28 @@ export const FIELD_SYNONYMS = {
     en: 'hobby, interest, interests, chhand, avad, shauk, ruchi',
   },
   diet: { mr: '', hi: 'खानपान', en: 'food|eating habit|habits, ahar' },
-  weight: { mr: '', hi: 'वजन, भार', en: 'wt, vajan' },
+  weight: { mr: '', hi: 'वजन, भार, वेट', en: 'wt, vajan' },
   education: {
-    mr: 'शैक्षणिक पात्रता|अर्हता|माहिती, पात्रता, पदवी, उच्च शिक्षण, एज्युकेशन',
-    hi: '[शैक्षणिक|शैक्षिक] योग्यता, शैक्षणिक|शैक्षिक विवरण, पढ़ाई, डिग्री',
-    en: `[highest|educational|education|academic|edu] qualification|qualifications, edu, academics,
+    mr: 'शैक्षणिक पात्रता|अर्हता|माहिती, पात्रता, पदवी, उच्च|सर्वोच्च|इतर|व्यावसायिक शिक्षण, एज्युकेशन',
+    hi: '[शैक्षणिक|शैक्षिक|व्यावसायिक|तकनीकी|अंतिम] योग्यता|शिक्षा, शैक्षणिक|शैक्षिक विवरण, पढ़ाई, डिग्री, एजुकेशन, क्वालिफिकेशन',
+    en: `[highest|educational|education|academic|edu|professional|other] qualification|qualifications|qual, edu, academics,
       [highest] degree|education, educational|education|academic details|background,
-      shikshan, shiksha, padhai, yogyata`,
+      [post] graduation, shaikshanik patrata, shikshan, shiksha, padhai, yogyata`,
   },
   occupation: {
-    mr: `[सध्याची|सध्याचा|सध्या] नोकरी|व्यवसाय|जॉब, व्यवसाय नोकरी, धंदा, काम, पद, हुद्दा, सर्व्हिस,
+    mr: `[सध्याची|सध्याचा|सध्या] नोकरी|व्यवसाय|जॉब, व्यवसाय नोकरी, धंदा, काम, कार्यरत, पद, हुद्दा, सर्व्हिस,
       व्यावसायिक|नोकरीची माहिती, नोकरीचे|कामाचे स्वरूप|पद`,
-    hi: '[वर्तमान] नौकरी|व्यवसाय|पेशा|कार्य|पद|जॉब, पदनाम, काम, रोजगार, व्यापार, व्यावसायिक विवरण',
-    en: `[current|present] occupation|profession|job|designation|position, job title|profile|role, career,
+    hi: '[वर्तमान] नौकरी|व्यवसाय|पेशा|कार्य|पद|जॉब, पदनाम, संप्रति, काम, कार्यरत, रोजगार, सर्विस, प्रोफेशन, ऑक्युपेशन, बिजनेस, व्यापार, व्यावसायिक विवरण',
+    en: `[current|present] occupation|occ|profession|job|designation|position|role, job title|profile|role, career,
       work, service, business, employment, working|works|employed [as|at|in|with],
       professional|job|work|career|occupation|employment details, nokri, nokari, naukri, naukari,
-      vyavsay, vyavasay, pesha`,
+      vyavsay, vyavasay, pesha, kam, dhanda, pad`,
   },
   income: {
-    mr: '[वार्षिक|मासिक|दरमहा|एकूण] उत्पन्न|उत्पन|पगार|वेतन|मिळकत|पॅकेज|इन्कम',
+    mr: '[वार्षिक|मासिक|दरमहा|महिना|महिन्याचे|महिन्याचा|मंथली|एकूण] उत्पन्न|उत्पन|पगार|वेतन|मिळकत|पॅकेज|इन्कम',
     hi: '[वार्षिक|मासिक|सालाना] आय|वेतन|आमदनी|सैलरी|तनख्वाह|कमाई',
-    en: `[annual|monthly|yearly|current|gross] income|salary|package|ctc|earnings, income|salary per month|year|annum,
-      [varshik|masik] utpanna|utpann|pagar|vetan|aay`,
+    en: `[annual|monthly|yearly|current|gross] income|salary|sal|pay|package|pkg|ctc|earnings, income|salary per month|year|annum,
+      [varshik|masik] utpanna|utpann|pagar|vetan|aay|kamai`,
   },
   workLocation: {
     mr: 'नोकरीचे|नोकरी|कामाचे ठिकाण|स्थळ',
@@ -101,18 +101,19 @@ export const FIELD_SYNONYMS = {
     en: 'properties, assets, land, sheti',
   },
   address: {
-    mr: `[सध्याचा|घरचा|घराचा|राहण्याचा|राहता|निवासी|निवासाचा|संपर्क|संपर्काचा|संपूर्ण|पूर्ण|हल्लीचा] पत्ता,
-      पत्रव्यवहाराचा पत्ता, निवास [स्थान], [सध्या|सध्याचे|हल्ली] राहणार|वास्तव्य, हल्ली मुक्काम`,
-    hi: '[वर्तमान|निवास|स्थानीय|पूरा|संपर्क] पता, घर|निवास|पत्राचार का पता, [वर्तमान] निवास, एड्रेस',
+    mr: `[सध्याचा|घरचा|घराचा|राहण्याचा|राहता|निवासी|निवासाचा|संपर्क|संपर्काचा|संपर्कासाठी|संपूर्ण|पूर्ण|हल्लीचा] पत्ता,
+      पत्रव्यवहाराचा पत्ता, निवास [स्थान], [सध्या|सध्याचे|हल्ली] राहणार|वास्तव्य, हल्ली मुक्काम, ॲड्रेस, राहण्याचे|वास्तव्याचे ठिकाण`,
+    hi: '[वर्तमान|निवास|स्थानीय|पूरा|संपर्क] पता, घर|निवास|पत्राचार|पत्रव्यवहार का पता, [वर्तमान] निवास, एड्रेस',
     en: `[current|present|residential|residence|home|postal|contact|local|full|correspondence|res] address|add|addr,
-      [current] residence, residing at, lives in, [sadhyacha|gharcha] patta`,
+      [current] residence, address for correspondence|communication,
+      residing|lives|living|staying at|in, [sadhyacha|gharcha] patta|rahnar|nivas`,
   },
   phone: {
     mr: `[संपर्क|संपर्कासाठी] [मोबाईल|मोबा|मोब|मो|फोन|भ्रमणध्वनी|दूरध्वनी],
       संपर्क|संपर्कासाठी|मोबाईल|मोबा|मोब|मो|फोन|भ्रमणध्वनी|दूरध्वनी नं|नंबर|क्र|क्रमांक,
       व्हॉट्सॲप|व्हॉट्सअप|व्हाट्सएप [नं|नंबर|क्रमांक]`,
-    hi: 'संपर्क|सम्पर्क|मोबाइल|मो|फोन|दूरभाष|व्हाट्सऐप|वॉट्सऐप [नं|नंबर|नम्बर|सूत्र|संख्या|करें]',
-    en: `contact|mobile|mob|mo|phone|ph|cell|tel|telephone|whatsapp|sampark [no|nos|number|numbers|num|kramank],
+    hi: 'संपर्क|सम्पर्क|कॉन्टैक्ट|कांटेक्ट|चलभाष|मोबाइल|मो|फोन|दूरभाष|व्हाट्सऐप|वॉट्सऐप [नं|नंबर|नम्बर|सूत्र|संख्या|करें]',
+    en: `contact|mobile|mobail|mob|mo|phone|ph|cell|tel|telephone|whatsapp|sampark [no|nos|number|numbers|num|kramank],
       m no, call`,
   },
   secondPhone: {
@@ -167,7 +168,7 @@ export const OTHER_TOPICS = {
   contactDetail: { mr: '', hi: '', en: 'instagram|facebook|linkedin [id], website, landline' },
   addressPart: {
     mr: 'मु [पो|पोस्ट], मुक्काम [पोस्ट], पो, पोस्ट, ता [जि], तालुका, जि, जिल्हा, रा, पिन [कोड], राज्य, शहर, घर|प्लॉट|फ्लॅट नं|क्र',
-    hi: 'ग्राम [पोस्ट], पोस्ट, तह, तहसील, जिला, थाना, पिन [कोड], राज्य, शहर, मकान|वार्ड नं|नंबर',
+    hi: 'ग्राम [पोस्ट], पोस्ट, तह, तहसील, जिला, जनपद, थाना, पिन [कोड], राज्य, शहर, मकान|वार्ड नं|नंबर',
     en: `at [post|po], post, po, ap, mu po|post, village, tal, tq, ta, taluka, tehsil, dist, district, jilha, city,
       state, pin [code], landmark, near, flat|plot|house|room|ward [no]`,
   },

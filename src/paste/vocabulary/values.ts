@@ -55,7 +55,7 @@ export const UNKNOWN_VALUES = `na, not known|available|applicable, unknown, dont
   माहीत|माहिती|लागू|उपलब्ध नाही, पता|मालूम|ज्ञात|लागू नहीं`;
 
 export const INCOME_PERIODS =
-  'वार्षिक, मासिक, दरमहा, सालाना, annual, monthly, yearly, per, month, year, annum, varshik, masik';
+  'वार्षिक, मासिक, दरमहा, महिना, महिन्याचे, महिन्याचा, मंथली, सालाना, annual, monthly, yearly, per, month, year, annum, varshik, masik';
 
 export const BLOOD_TYPES = { A: 'a, ए', B: 'b, बी', AB: 'ab, एबी', O: 'o, ओ' };
 export const RH_FACTORS = {

@@ -1,5 +1,5 @@
 import type { Entry } from './entry';
-import { hasTopic, isAboutRelative } from './labels';
+import { hasTopic, isAboutRelative, isKnownLabel } from './labels';
 import { foldText } from './phrases';
 import type { Topic } from './vocabulary/topics';
 
@@ -24,4 +24,20 @@ export function findSecondBiodata(entries: readonly Entry[]): number {
     halves.every((half) => half.some((entry) => isCandidates(entry, topic))),
   );
   return repeatsTopic ? index : entries.length;
+}
+
+/** Drops exact repeats, as when a message is pasted twice. Two relatives can share a line such as "Job: Teacher". */
+export function removeRepeatedEntries(entries: readonly Entry[]): Entry[] {
+  const seenTexts = new Set<string>();
+  const repeats = new Set<Entry>();
+  for (const entry of entries) {
+    const text = [
+      isKnownLabel(entry.label) ? '' : entry.section,
+      entry.owner?.label?.person,
+      ...entry.sources,
+    ].join('\n');
+    if (seenTexts.has(text) && (!entry.owner || repeats.has(entry.owner))) repeats.add(entry);
+    seenTexts.add(text);
+  }
+  return entries.filter((entry) => !repeats.has(entry));
 }
