@@ -70,7 +70,7 @@ function createBody(layout: WordLayout, palette: Palette): FileChild[] {
 
 /** Returns `content` as an editable A4 `.docx` file in the colours of `palette`. */
 export function createDocx(content: SheetContent, palette: Palette): Promise<Uint8Array> {
-  const layout = fitLayout(content);
+  const layout = fitLayout(content, 'docx');
   const document = new Document({
     styles: createDocxStyles(layout.styles, palette, content.language),
     sections: [

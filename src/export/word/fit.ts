@@ -11,8 +11,8 @@ const ROW_GAPS = [10, 8, 6, 5, 4, 3, 2.5, 2, 1.5, 1];
 const MULTI_PAGE_BODY_SIZE = 11;
 const MULTI_PAGE_ROW_GAP = 3;
 
-/** Kept free at the bottom of a single page, for differences between word processors. */
-const SAFETY_MARGIN = 26;
+/** Kept free at the foot of a single page. LibreOffice treats an HTML line height as a minimum. */
+const SAFETY_MARGINS = { docx: 26, doc: 52 };
 
 function sumHeights(heights: number[]): number {
   return heights.reduce((total, height) => total + height, 0);
@@ -35,9 +35,9 @@ function getMinRowGap(bodySize: number): number {
 }
 
 /** Returns the one-page layout with the largest text and then the widest row gap, or a multi-page layout. */
-export function fitLayout(content: SheetContent): WordLayout {
+export function fitLayout(content: SheetContent, format: keyof typeof SAFETY_MARGINS): WordLayout {
   function fitsOnePage(bodySize: number, rowGap: number): boolean {
-    return estimateHeight(createLayout(content, bodySize, rowGap)) <= TEXT_HEIGHT - SAFETY_MARGIN;
+    return estimateHeight(createLayout(content, bodySize, rowGap)) <= TEXT_HEIGHT - SAFETY_MARGINS[format];
   }
 
   const bodySize = BODY_SIZES.find((size) => fitsOnePage(size, getMinRowGap(size)));

@@ -2,8 +2,8 @@ import { strToU8 } from 'fflate';
 import type { Palette } from '../../designs/frame';
 import type { SheetContent } from '../../sheet/content';
 import { fitLayout } from './fit';
+import { renderBody } from './htmlBody';
 import { toCss } from './htmlParagraphs';
-import { renderTable } from './htmlTable';
 import {
   HORIZONTAL_MARGIN,
   LANGUAGE_TAGS,
@@ -48,7 +48,7 @@ ${renderPageRules(palette)}
 </head>
 <body lang="${LANGUAGE_TAGS[content.language]}">
 <div class="WordSection1">
-${renderTable(fitLayout(content), palette)}
+${renderBody(fitLayout(content, 'doc'), palette)}
 </div>
 </body>
 </html>

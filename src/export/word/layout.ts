@@ -21,7 +21,7 @@ export interface FramedPhoto extends SizedPicture {
 export type LayoutRow =
   { kind: 'heading'; heading: string } | { kind: 'field'; label: string; value: string };
 
-/** What both Word formats draw: centred emblems and headlines, then one table of all sections. */
+/** What both Word formats draw: centred emblems and headlines, then the rows of all sections. */
 export interface WordLayout {
   styles: TextStyles;
   emblems: SizedPicture[];
