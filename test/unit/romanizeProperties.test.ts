@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { localizeDigits } from '../../src/i18n/digits';
 import { romanize } from '../../src/romanize';
 import { TERM_GROUPS } from '../../src/romanize/glossary';
