@@ -65,32 +65,36 @@ function extractEntries(archive: Uint8Array, isExpected: (path: string) => boole
   }
 }
 
-function readChecksums(archive: Uint8Array): Map<string, number> {
+/** `root` is the manifest's directory: computers unpack a ZIP into a directory, and zip it again with it. */
+function readManifest(archive: Uint8Array): { root: string; checksums: Map<string, number> } {
   const hasZipSignature = archive[0] === 0x50 && archive[1] === 0x4b;
   if (!hasZipSignature) throw new BackupError('not-a-backup');
-  const manifestBytes = extractEntries(archive, (path) => path === MANIFEST_PATH)[MANIFEST_PATH];
+  const candidates = extractEntries(archive, (path) => `/${path}`.endsWith(`/${MANIFEST_PATH}`));
+  const [manifestPath = '', manifestBytes] = Object.entries(candidates)[0] ?? [];
   const manifest = v.safeParse(manifestSchema, manifestBytes && strFromU8(manifestBytes));
   if (!manifest.success) throw new BackupError('not-a-backup');
   const { version, checksums } = manifest.output;
   if (version > FORMAT_VERSION) throw new BackupError('newer-version');
   if (!v.is(checksumsSchema, checksums)) throw new BackupError('damaged');
-  return new Map(Object.entries(checksums));
+  return {
+    root: manifestPath.slice(0, -MANIFEST_PATH.length),
+    checksums: new Map(Object.entries(checksums)),
+  };
 }
 
 /** Returns every biodata of a backup, or throws `BackupError` if any part of it is invalid. */
 export function unpackBackup(archive: Uint8Array): BiodataBundle[] {
-  const checksums = readChecksums(archive);
-  const entries = extractEntries(archive, (path) => path !== MANIFEST_PATH && !path.endsWith('/'));
+  const { root, checksums } = readManifest(archive);
+  const entries = extractEntries(archive, (path) => checksums.has(path.slice(root.length)));
 
   function readEntry(path: string): Uint8Array {
-    const bytes = entries[path];
+    const bytes = entries[root + path];
     if (!bytes || computeCrc32(bytes) !== checksums.get(path)) throw new BackupError('damaged');
     return bytes;
   }
 
-  const paths = new Set([...checksums.keys(), ...Object.keys(entries)]);
-  return [...paths]
-    .filter((path) => path.startsWith(RECORD_DIRECTORY))
+  return [...checksums.keys()]
+    .filter((path) => !path.startsWith(PHOTO_DIRECTORY))
     .map((path) => {
       const restored = restoreBiodata(strFromU8(readEntry(path)));
       if (restored.status !== 'ok') throw new BackupError(restored.status);
