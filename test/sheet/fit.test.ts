@@ -26,7 +26,7 @@ const test = base.extend<object, { sheet: Page }>({
         write: false,
       });
       const page = await browser.newPage();
-      await page.setContent('<!doctype html><body></body>');
+      await page.setContent('<!doctype html><body style="visibility: hidden"></body>');
       await page.addScriptTag({ content: bundle.outputFiles[0]?.text });
       await page.evaluate(() => window.fitHarness.installSheet());
       await provide(page);
@@ -36,7 +36,17 @@ const test = base.extend<object, { sheet: Page }>({
   ],
 });
 
-function fitPages(sheet: Page, request: FitRequest): Promise<FitReport> {
+/** Layout does not depend on a picture's pixels, which are most of the cost of a request. */
+function removePixels(picture: Picture): Picture {
+  return { ...picture, dataUri: 'data:,' };
+}
+
+function fitPages(sheet: Page, { content, ...options }: FitRequest): Promise<FitReport> {
+  const pictures = {
+    emblems: content.emblems.map(removePixels),
+    photo: content.photo && removePixels(content.photo),
+  };
+  const request = { ...options, content: { ...content, ...pictures } };
   return sheet.evaluate((argument) => window.fitHarness.fitAndInspect(argument), request);
 }
 

@@ -230,7 +230,7 @@ export const MODERN_DESIGNS: Design[] = [
     layout: 'banner',
     frame: 'decoFans',
     palette: PALETTES.indigo,
-    fonts: { body: 'noto-serif', display: 'noto-serif' },
+    fonts: { body: 'mukta', display: 'kalam' },
     headingStyle: 'underline',
     rowStyle: 'tiles',
     photoShape: 'offset',

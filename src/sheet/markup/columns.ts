@@ -4,6 +4,12 @@ import { renderBox } from './html';
 import { estimateLineCount, PHOTO_LINE_COUNT, splitSections } from './lineCount';
 import { renderSections } from './sections';
 
+interface ColumnBalance {
+  left: DocumentSection[];
+  right: DocumentSection[];
+  lineCount: number;
+}
+
 /** The lower headings of two columns are set level if the sections above them differ by no more than this. */
 const MAX_LEVELED_LINE_DIFFERENCE = 4;
 
@@ -12,16 +18,38 @@ function canLevelHeadings(left: DocumentSection[], right: DocumentSection[]): bo
   return left.length === 2 && right.length === 2 && lineDifference <= MAX_LEVELED_LINE_DIFFERENCE;
 }
 
-/** Returns `sections` in two columns of about equal height. `photoHtml` heads the left column. */
+/** Returns the line count of the taller column, and the sections of both, under the given lines of photo. */
+function balanceColumns(
+  sections: DocumentSection[],
+  leftPhotoLineCount: number,
+  rightPhotoLineCount: number,
+): ColumnBalance {
+  const [left, right] = splitSections(
+    sections,
+    (estimateLineCount(sections) + rightPhotoLineCount - leftPhotoLineCount) / 2,
+  );
+  const lineCount = Math.max(
+    estimateLineCount(left) + leftPhotoLineCount,
+    estimateLineCount(right) + rightPhotoLineCount,
+  );
+  return { left, right, lineCount };
+}
+
+/** Returns `sections` in two columns of about equal height. `photoHtml` heads the one that needs it more. */
 export function renderTwoColumns(sections: DocumentSection[], design: Design, photoHtml = ''): string {
   const photoLineCount = photoHtml ? PHOTO_LINE_COUNT : 0;
-  const columnLineCount = (estimateLineCount(sections) + photoLineCount) / 2;
-  const [left, right] = splitSections(sections, columnLineCount - photoLineCount);
-  const columns = [photoHtml + renderSections(left, design), renderSections(right, design)];
+  const withPhotoLeft = balanceColumns(sections, photoLineCount, 0);
+  const withPhotoRight = balanceColumns(sections, 0, photoLineCount);
+  const isPhotoLeft = withPhotoLeft.lineCount < withPhotoRight.lineCount;
+  const { left, right, lineCount } = isPhotoLeft ? withPhotoLeft : withPhotoRight;
+  const columns = [
+    [isPhotoLeft ? photoHtml : '', renderSections(left, design)],
+    [isPhotoLeft ? '' : photoHtml, renderSections(right, design)],
+  ];
   return renderBox(
     !photoHtml && canLevelHeadings(left, right) ? 'split is-level' : 'split',
-    columns.map((html) => renderBox('column half aligns-labels', [html])),
-    { '--weight': columnLineCount },
+    columns.map((children) => renderBox('column half aligns-labels', children)),
+    { '--weight': lineCount },
   );
 }
 
@@ -31,6 +59,8 @@ export const COLUMNS_CSS = /* CSS */ `
 .half + .half { margin-left: var(--column-gap); }
 .half .rows-colon .row { padding: 0.12em 0; }
 .half .rows-tiles .row { flex: 1 0 auto; min-width: 50%; }
-.split.is-level { display: grid; grid: auto auto / auto-flow minmax(0, 1fr); column-gap: var(--column-gap); }
+.split.is-level { display: grid; grid: auto-flow dense / repeat(2, minmax(0, 1fr)); column-gap: var(--column-gap); }
 .is-level .half { display: contents; }
+.is-level .half .section { grid-column: 1; }
+.is-level .half + .half .section { grid-column: 2; }
 `;

@@ -1,5 +1,6 @@
 import type { Design } from '../../designs/design';
 import type { BodyFontId, FontId } from '../../designs/fonts';
+import type { SheetContent } from '../content';
 import type { Style } from './html';
 
 /** Never used for typed text: Baloo and Inknut misdraw some conjuncts, and Poppins's ज्ञ reads as ज. */
@@ -25,17 +26,21 @@ const LINE_HEIGHTS: Record<BodyFontId, number> = {
   hind: 1.3,
 };
 
-export function getFontStyle({ body, display }: Design['fonts']): Style {
-  const { scale, shift } = FONT_METRICS[display];
+/** Latin letters look larger than Devanagari, and sit nearer the middle of their line. */
+const LATIN_FACTORS = { scale: 0.94, shift: 0.5 };
+const DEVANAGARI_FACTORS = { scale: 1, shift: 1 };
+
+export function getFontStyle({ body, display }: Design['fonts'], language: SheetContent['language']): Style {
+  const { scale, shift } = language === 'en' ? LATIN_FACTORS : DEVANAGARI_FACTORS;
   const headline = FIXED_TEXT_FONT_IDS.includes(display) ? body : display;
   return {
     '--body-font': body,
-    '--body-shift': FONT_METRICS[body].shift,
+    '--body-shift': FONT_METRICS[body].shift * shift,
     '--line-height': LINE_HEIGHTS[body],
-    '--display-font': display,
     '--headline-font': headline,
-    '--headline-shift': FONT_METRICS[headline].shift,
-    '--display-scale': scale,
-    '--display-shift': shift,
+    '--headline-shift': FONT_METRICS[headline].shift * shift,
+    '--display-font': display,
+    '--display-scale': FONT_METRICS[display].scale * scale,
+    '--display-shift': FONT_METRICS[display].shift * shift,
   };
 }

@@ -38,7 +38,8 @@ export function renderHeading(text: string, design: Design): string {
 export const HEADINGS_CSS = /* CSS */ `
 .heading { display: flex; flex: none; align-items: center; margin-bottom: 0.25em; font-size: 1.12em; color: var(--heading-color); }
 .heading-text {
-  font: 700 calc(1em * var(--display-scale))/calc(1.5 / var(--display-scale) - 2 * var(--display-shift)) var(--display-font);
+  font-family: var(--display-font); font-weight: 700; font-size: calc(1em * var(--display-scale));
+  line-height: calc(1.5 / var(--display-scale) - 2 * var(--display-shift));
   padding-top: calc(2em * var(--display-shift));
 }
 .bullet { width: calc(1.15em * var(--aspect-ratio)); height: 1.15em; }

@@ -1,4 +1,4 @@
 export { getImageSource, type ImageKey } from './images';
-export { selectLayout } from './layouts';
+export { getMaxBodySizePt } from './layouts';
 export { renderContinuationPage, renderFirstPage } from './page';
 export { MIN_BODY_SIZE_PT, SHEET_CSS } from './stylesheet';

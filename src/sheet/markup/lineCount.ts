@@ -4,6 +4,8 @@ const AVERAGE_CHARACTERS_PER_LINE = 60;
 const LINES_PER_HEADING = 2;
 /** About the height of the photo. */
 export const PHOTO_LINE_COUNT = 10;
+/** About what one column holds at its largest body size. */
+export const FULL_PAGE_LINE_COUNT = 26;
 
 /** Estimates the height of `sections` in lines without a layout, to balance columns and share spare room. */
 export function estimateLineCount(sections: DocumentSection[]): number {

@@ -7,16 +7,14 @@ import { renderStyle, type Style } from './html';
 import { renderImage } from './images';
 import { selectLayout } from './layouts';
 import { renderContinuation } from './layouts/continuation';
-import { estimateLineCount } from './lineCount';
+import { estimateLineCount, FULL_PAGE_LINE_COUNT } from './lineCount';
 
-const FULL_PAGE_LINE_COUNT = 26;
-
-function getDesignStyle({ palette, frame, fonts }: Design): Style {
+function getDesignStyle({ language }: SheetContent, { palette, frame, fonts }: Design): Style {
   const { insets } = FRAMES[frame];
   return {
     ...Object.fromEntries(Object.entries(palette).map(([role, color]) => [`--${role}`, color])),
     ...Object.fromEntries(Object.entries(insets).map(([side, length]) => [`--inset-${side}`, `${length}mm`])),
-    ...getFontStyle(fonts),
+    ...getFontStyle(fonts, language),
     '--pale-accent': mixColors(palette.accent, palette.paper, 0.55),
   };
 }
@@ -35,7 +33,7 @@ function renderPage(className: string, innerHtml: string, content: SheetContent,
 export function renderFirstPage(content: SheetContent, design: Design): string {
   const layout = selectLayout(content, design);
   return renderPage(layout.className, layout.render(content, design), content, {
-    ...getDesignStyle(design),
+    ...getDesignStyle(content, design),
     '--header-scale': getHeaderScale(content),
   });
 }
@@ -45,6 +43,6 @@ export function renderContinuationPage(content: SheetContent, design: Design, pa
     'continuation',
     renderContinuation(content, design, pageNumber),
     content,
-    getDesignStyle(design),
+    getDesignStyle(content, design),
   );
 }

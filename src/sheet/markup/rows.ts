@@ -31,7 +31,7 @@ export function renderRows(rows: DocumentRow[], style: RowStyle): string {
 export const ROWS_CSS = /* CSS */ `
 .page { --max-label-width: 10.5em; --label-gap: 0.8em; --tile-width: 33.3%; }
 .rows { display: flex; flex: 1 0 auto; flex-direction: column; min-width: 0; }
-.row { display: flex; flex: 1 0 auto; flex-wrap: wrap; align-content: center; padding: 0.07em var(--row-indent, 0); }
+.row { display: flex; flex: 1 0 auto; flex-wrap: wrap; align-content: flex-start; padding: 0.07em var(--row-indent, 0); }
 /* A label yields width only to a value with a word, such as an email address, that would otherwise break. */
 .label { flex: 999 0 0px; max-width: min(var(--label-width, 99em), var(--max-label-width)); margin-right: var(--label-gap); font-weight: 700; color: var(--text-color); }
 .colon { width: calc(1.15em + var(--label-gap) / 2); padding-left: 0.35em; }
@@ -46,7 +46,10 @@ export const ROWS_CSS = /* CSS */ `
 
 .rows-lined .row + .row { border-top: 1px solid var(--pale-accent); }
 .rows-lined .label, .rows-striped .label { margin-right: calc(0.8em + var(--label-gap)); }
-.rows-lined .row, .rows-striped .row { padding-top: calc(0.09em + 1em * var(--body-shift)); padding-bottom: calc(0.09em - 1em * var(--body-shift)); }
+.rows-lined .row, .rows-striped .row {
+  align-content: center;
+  padding-top: calc(0.09em + 1em * var(--body-shift)); padding-bottom: calc(0.09em - 1em * var(--body-shift));
+}
 .rows-striped .row:nth-child(odd) { background-color: var(--tint); border-radius: 3px; }
 
 .page .rows-ruled { --row-indent: 0; border: 1px solid var(--accent); }
@@ -57,8 +60,9 @@ export const ROWS_CSS = /* CSS */ `
 .page .rows-ruled .label { flex: 0 0 min(11.5em, 42%); max-width: none; margin-right: 0; border-right: 1px solid var(--pale-accent); background-color: var(--tint); }
 
 .rows-tiles { flex-flow: row wrap; }
-.rows-tiles .row { display: block; align-content: normal; flex: 0 0 var(--tile-width); max-width: 100%; padding: 0.25em var(--tile-gap, 0) 0.25em var(--row-indent, 0); }
+.rows-tiles .row { display: block; flex: 0 0 var(--tile-width); max-width: 100%; padding: 0.25em var(--tile-gap, 0) 0.25em var(--row-indent, 0); }
 .content > .section > .rows-tiles { --tile-gap: 1em; }
+.rows-tiles .row:last-child { flex-grow: 1; }
 .rows-tiles .is-long { flex-basis: 100%; }
 .rows-tiles .label { max-width: none; margin-right: 0; font-size: max(9pt, 0.9em); line-height: 1.3; color: var(--heading-color); }
 `;

@@ -39,6 +39,18 @@ function intersectsRect(first: DOMRect, second: DOMRect): boolean {
   return Math.min(width, height) > TOLERANCE_PX;
 }
 
+/** Returns the items that overlap one above them. */
+function listOverlapping<Item extends { rect: DOMRect }>(items: Item[]): Item[] {
+  const overlapping: Item[] = [];
+  let activeItems: Item[] = [];
+  for (const item of [...items].sort((first, second) => first.rect.top - second.rect.top)) {
+    activeItems = activeItems.filter((other) => other.rect.bottom > item.rect.top);
+    if (activeItems.some((other) => intersectsRect(item.rect, other.rect))) overlapping.push(item);
+    activeItems.push(item);
+  }
+  return overlapping;
+}
+
 /** Returns the nearest box that paints a background between the frame and `element`. */
 function findFilledBox(element: HTMLElement): HTMLElement | null {
   if (element.classList.contains('page')) return null;
@@ -79,10 +91,7 @@ export function findPageFaults(page: HTMLElement, frameInsets: Insets, sampleFra
 
   const faultyItems: [Fault['kind'], { excerpt: string }[]][] = [
     ['outside-text-area', items.filter((item) => !isInsideTextArea(item))],
-    [
-      'overlap',
-      items.filter((item) => items.some((other) => other !== item && intersectsRect(item.rect, other.rect))),
-    ],
+    ['overlap', listOverlapping(items)],
     ['small-text', lines.filter((line) => line.fontSizePx < MIN_FONT_SIZE_PX)],
     ['low-contrast', lines.filter(hasLowContrast)],
   ];

@@ -10,17 +10,23 @@ import type { Layout } from './layout';
 /** A deep banner across the paper's top edge holds the header, the name and the photo. It covers the frame. */
 export const banner: Layout = {
   className: 'banner',
-  maxBodySizePt: 14,
+  maxBodySizePt: 13.5,
   render(content, design) {
     const renderBody = design.rowStyle === 'tiles' ? renderSections : renderTwoColumns;
-    const identity = renderBox('column', [renderInlineHeader(content), renderName(content)]);
+    const identity = renderBox('column', [
+      renderInlineHeader(content),
+      renderName(content),
+      renderImage('right-spray', 'spray'),
+    ]);
     return (
       renderBox('deep-panel', [renderImage('bottom-edge'), identity, renderPhoto(content, design)]) +
       renderBody(content.sections, design)
     );
   },
   css: /* CSS */ `
+.page.banner { --side-margin: 2.5mm; }
 .banner .content { justify-content: flex-start; }
+.banner .content > .split { flex-grow: calc(var(--weight) / 22); }
 .banner .deep-panel {
   --photo-width: 43mm; --name-size: 2.9;
   display: flex; flex-grow: 0.2; align-items: center;
@@ -29,7 +35,8 @@ export const banner: Layout = {
 }
 .banner .bottom-edge { position: absolute; top: calc(100% - 1px); left: 0; width: 100%; height: ${PETAL_EDGE_MM}mm; }
 .banner .name { color: var(--paper); }
-.banner .inline-header + .name { margin-top: calc(var(--unit) * 1.4); }
+.banner .inline-header + .name { margin-top: calc(var(--unit) * 0.8); }
+.banner .spray { --spray-width: 44mm; margin: 0 0 -3mm -1mm; }
 .banner .photo { margin-left: 1.2em; }
 `,
 };

@@ -29,5 +29,7 @@ export const CONTINUATION_CSS = /* CSS */ `
 .continuation .content { justify-content: flex-start; }
 .continuation .content > .section { flex-grow: calc(var(--weight) / 90); }
 .continuation .heading { font-size: 1.25em; }
+.continuation .heading-centered + .rows, .continuation .heading-cartouche + .rows-colon,
+.continuation .heading-outline + .rows { --row-indent: 20mm; }
 .end-mark { width: 50mm; height: 16mm; margin: 10mm auto 0; }
 `;

@@ -1,6 +1,6 @@
 import type { Design, LayoutId } from '../../../designs/design';
 import type { SheetContent } from '../../content';
-import { estimateLineCount } from '../lineCount';
+import { estimateLineCount, FULL_PAGE_LINE_COUNT } from '../lineCount';
 import { banner } from './banner';
 import { cards } from './cards';
 import { cover } from './cover';
@@ -32,9 +32,20 @@ const LAYOUTS: Record<LayoutId, Layout> = {
 /** A biodata with only its name typed has a heading and one line, the default religion. */
 const MAX_COVER_LINE_COUNT = 3;
 
+/** English runs wider than Devanagari at the same size. */
+const ENGLISH_SIZE_REDUCTION_PT = 1;
+
 export const LAYOUTS_CSS = [...Object.values(LAYOUTS), cover].map((layout) => layout.css).join('');
 
-/** Returns the design's layout, or the cover if `content` has too few rows to fill any layout. */
-export function selectLayout({ sections }: SheetContent, design: Design): Layout {
-  return estimateLineCount(sections) <= MAX_COVER_LINE_COUNT ? cover : LAYOUTS[design.layout];
+/** Returns the design's layout, or a plainer one if `content` is too short to fill it. */
+export function selectLayout({ sections, photo }: SheetContent, design: Design): Layout {
+  const lineCount = estimateLineCount(sections);
+  if (lineCount <= MAX_COVER_LINE_COUNT) return cover;
+  const layout = LAYOUTS[design.layout];
+  return layout.needsPhoto && !photo && lineCount < FULL_PAGE_LINE_COUNT ? photoRight : layout;
+}
+
+export function getMaxBodySizePt(content: SheetContent, design: Design): number {
+  const { maxBodySizePt } = selectLayout(content, design);
+  return content.language === 'en' ? maxBodySizePt - ENGLISH_SIZE_REDUCTION_PT : maxBodySizePt;
 }

@@ -6,6 +6,8 @@ export interface Layout {
   className: string;
   /** Short content grows up to this body size. */
   maxBodySizePt: number;
+  /** Without a photo, short content leaves this layout half empty, and is set in one column instead. */
+  needsPhoto?: boolean;
   /** Returns the children of the first page's text area. */
   render(content: SheetContent, design: Design): string;
   css: string;

@@ -8,6 +8,7 @@ import type { Layout } from './layout';
 export const medallion: Layout = {
   className: 'medallion',
   maxBodySizePt: 13,
+  needsPhoto: true,
   render(content, design) {
     const photo = renderPhoto(content, design);
     return [

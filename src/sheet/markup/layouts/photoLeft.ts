@@ -1,4 +1,3 @@
-import { renderTwoColumns } from '../columns';
 import { splitContactFooter } from '../footer';
 import { renderInlineHeader, renderName } from '../header';
 import { renderBox } from '../html';
@@ -6,30 +5,46 @@ import { PHOTO_LINE_COUNT, splitSections } from '../lineCount';
 import { renderPhoto } from '../photo';
 import { renderSections, renderSplit } from '../sections';
 import type { Layout } from './layout';
+import { splitPanelSection } from './panelSection';
 
-/** A ruled masthead, then a large photo with the name and first rows on its right, and two columns below. */
+const MAX_PANEL_LINE_COUNT = 16;
+
+/** A ruled masthead, then a large photo over the education, with the name and the other rows on its right. */
 export const photoLeft: Layout = {
   className: 'photo-left',
   maxBodySizePt: 13.5,
   render(content, design) {
     const { body, footerHtml } = splitContactFooter(content.sections, design);
     const [leading, trailing] = splitSections(body, PHOTO_LINE_COUNT);
-    const column = renderBox('column aligns-labels', [renderName(content), renderSections(leading, design)]);
+    const { panel, main } = splitPanelSection(
+      trailing,
+      content.photo ? ['education'] : [],
+      MAX_PANEL_LINE_COUNT,
+    );
+    const column = renderBox('column', [renderName(content), renderSections(leading, design)]);
     return [
       renderInlineHeader(content),
       renderSplit([renderPhoto(content, design), column], leading),
-      renderTwoColumns(trailing, design),
+      renderSplit(
+        [
+          renderBox('column under-photo', [renderSections(panel, { ...design, rowStyle: 'tiles' })]),
+          renderBox('column', [renderSections(main, design)]),
+        ],
+        main,
+      ),
       footerHtml,
     ].join('');
   },
   css: /* CSS */ `
-.page.photo-left { --side-margin: 2.5mm; --label-gap: 0.3em; --name-size: 2.5; }
+.page.photo-left { --side-margin: 2.5mm; --label-gap: 0.3em; --max-label-width: 8.2em; --name-size: 2.5; --photo-width: 60mm; }
 .photo-left .inline-header {
   --title-size: 1.6; justify-content: center; margin-bottom: 0.8em; padding-bottom: 0.7em;
   border-bottom: 1px solid var(--accent); text-align: center;
 }
-.photo-left .photo { --photo-width: 60mm; align-self: center; margin: 0.4em 8mm 0 0; }
-.photo-left .name + .section { padding-top: 0.2em; }
+.photo-left .photo { align-self: center; margin: 0.4em 8mm 0 0; }
+.photo-left .under-photo { --tile-width: 100%; flex: 0 0 var(--photo-width); margin-right: 8mm; }
+.photo-left .under-photo .section { flex-grow: 0.6; }
+.photo-left .name + .section { padding-top: 0.35em; }
 .photo-left .column:only-child .name { text-align: center; }
 `,
 };

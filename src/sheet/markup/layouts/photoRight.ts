@@ -25,6 +25,6 @@ export const photoRight: Layout = {
     ].join('');
   },
   css: /* CSS */ `
-.photo-right .photo { --photo-width: 46mm; align-self: center; margin: 1em 0 0 0.9em; }
+.photo-right .photo { --photo-width: 46mm; margin: 1.4em 0 0 0.9em; }
 `,
 };

@@ -12,6 +12,7 @@ const MAX_PANEL_LINE_COUNT = 20;
 export const sidePanel: Layout = {
   className: 'side-panel',
   maxBodySizePt: 13.5,
+  needsPhoto: true,
   render(content, design) {
     const { panel, main } = splitPanelSection(content.sections, ['contact'], MAX_PANEL_LINE_COUNT);
     const panelContent =

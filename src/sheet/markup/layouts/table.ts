@@ -26,7 +26,7 @@ export const table: Layout = {
   css: /* CSS */ `
 .page.table { --unit: 12pt; --photo-width: 40mm; --label-gap: 3em; --side-margin: 3mm; }
 .table .letterhead { display: flex; flex-grow: 0.1; align-items: center; padding: 0.3em 0; text-align: center; }
-.table .letterhead > .emblems { --emblem-size: 8.4; width: var(--photo-width); margin-right: 3mm; }
-.table .photo { margin-left: 3mm; }
+.table .letterhead > .emblems { --emblem-size: 8.4; width: var(--photo-width); margin-right: 4mm; }
+.table .photo { margin-left: 4mm; }
 `,
 };

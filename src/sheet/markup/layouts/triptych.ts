@@ -30,6 +30,7 @@ function renderFlankedPhoto(section: DocumentSection, photoHtml: string, design:
 export const triptych: Layout = {
   className: 'triptych',
   maxBodySizePt: 13,
+  needsPhoto: true,
   render(content, design) {
     const { body, footerHtml } = splitContactFooter(content.sections, design);
     const [first, ...others] = body;
@@ -42,7 +43,7 @@ export const triptych: Layout = {
   },
   css: /* CSS */ `
 .page.triptych { --side-margin: 1.5mm; }
-.triptych .half .section { flex-grow: 0.6; }
+.triptych .half .section { flex-grow: 0.45; }
 .triptych .content > .split { flex-grow: 0.1; }
 .flanked { --tile-width: 100%; display: flex; flex: 1 0 auto; align-items: center; }
 .flanked .rows { flex: 1; }

@@ -7,6 +7,7 @@ import type { Layout } from './layout';
 export const twoColumns: Layout = {
   className: 'two-columns',
   maxBodySizePt: 13,
+  needsPhoto: true,
   render(content, design) {
     return (
       renderCenteredHeader(content, design) +

@@ -1,6 +1,6 @@
 import type { DocumentRow, DocumentSection } from '../../../biodata/document';
 
-/** Upper bounds at the minimum body size, for any layout and font. */
+/** More than a page holds at the minimum body size, in two columns. */
 const MAX_LINES_PER_PAGE = 110;
 const MAX_CHARACTERS_PER_LINE = 300;
 const MAX_CHARACTERS_PER_PAGE = MAX_LINES_PER_PAGE * MAX_CHARACTERS_PER_LINE;
@@ -18,7 +18,7 @@ function countMinimumLines({ value }: DocumentRow): number {
 }
 
 /**
- * Returns all of `sections`, or a prefix that is certain to overflow one page. The work for a page is thereby
+ * Returns `sections` itself, or a prefix that is more than enough for one page. The work for a page is thereby
  * bounded, and pagination is linear in the content.
  */
 export function takeCandidateRows(sections: DocumentSection[]): DocumentSection[] {
@@ -34,5 +34,5 @@ export function takeCandidateRows(sections: DocumentSection[]): DocumentSection[
       if (lineCount >= MAX_LINES_PER_PAGE) return candidates;
     }
   }
-  return candidates;
+  return sections;
 }

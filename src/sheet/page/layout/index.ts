@@ -1,12 +1,11 @@
-import type { DocumentSection } from '../../../biodata/document';
 import type { Design } from '../../../designs/design';
 import type { FitResult, SheetContent } from '../../content';
 import {
   getImageSource,
+  getMaxBodySizePt,
   MIN_BODY_SIZE_PT,
   renderContinuationPage,
   renderFirstPage,
-  selectLayout,
   type ImageKey,
 } from '../../markup';
 import { fitBodySize } from './bodySize';
@@ -38,13 +37,11 @@ export function layOutPages(
   { firstPageOnly = false }: { firstPageOnly?: boolean } = {},
 ): FitResult {
   container.textContent = '';
-  const firstPage = appendPage(
-    container,
-    renderFirstPage({ ...content, sections: takeCandidateRows(content.sections) }, design),
-  );
-  const bodySizePt = fitBodySize(firstPage, selectLayout(content, design).maxBodySizePt);
-  let remainingSections: DocumentSection[] =
-    bodySizePt === null ? removeOverflow(firstPage, content.sections) : [];
+  const firstPageContent = { ...content, sections: takeCandidateRows(content.sections) };
+  const firstPage = appendPage(container, renderFirstPage(firstPageContent, design));
+  const bodySizePt = fitBodySize(firstPage, getMaxBodySizePt(firstPageContent, design));
+  const fitsOnePage = bodySizePt !== null && firstPageContent.sections === content.sections;
+  let remainingSections = fitsOnePage ? [] : removeOverflow(firstPage, content.sections);
 
   while (remainingSections.length > 0 && !firstPageOnly) {
     const pageContent = { ...content, sections: takeCandidateRows(remainingSections) };
