@@ -116,11 +116,11 @@ function choosePersonForGroup(people: readonly Person[]): Person {
 }
 
 function matchWith(text: string, lookup: Lookup): Label | null {
-  const [beforeBracket = '', bracketed] = text.split('(');
+  const beforeBracket = /^([^()]+)\([^()]+\)$/.exec(text)?.[1];
   const meaning =
     matchSingle(text, lookup) ??
     matchCombined(text, lookup) ??
-    (bracketed?.endsWith(')') ? matchWith(beforeBracket, lookup) : null);
+    (beforeBracket ? matchWith(beforeBracket, lookup) : null);
   return meaning && { ...meaning, text };
 }
 

@@ -1,16 +1,22 @@
 import type { Entry } from './entry';
 import { prefixLabel } from './fieldCollector';
-import { hasTopic, isBirthMoment, matchLabel, type Label } from './labels';
+import { hasTopic, matchLabel, type Label } from './labels';
 import { buildPhraseSet, foldText, splitWords } from './phrases';
-import { isFieldKey, NUMERIC_TOPICS } from './topics';
-import { INCOME_PERIODS, PROPERTY_KINDS } from './vocabulary/values';
+import { isFieldKey } from './topics';
+import { FORMAT_HINTS, INCOME_PERIODS, PROPERTY_KINDS } from './vocabulary/values';
 
+const FORMAT_HINT_SET = buildPhraseSet(FORMAT_HINTS);
 const INCOME_PERIOD_SET = buildPhraseSet(INCOME_PERIODS);
 const PROPERTY_KIND_SET = buildPhraseSet(PROPERTY_KINDS);
 
+/** Whether the bracketed end of `label` only translates it or names a format. */
+function isRedundant(bracketed: string, label: Label): boolean {
+  return FORMAT_HINT_SET.has(foldText(bracketed)) || hasTopic(matchLabel(bracketed), ...label.topics);
+}
+
 function findQualifier(label: Label): string {
   const bracketed = /\(([^()]{2,})\)/.exec(label.text)?.[1];
-  if (bracketed && !matchLabel(bracketed)) return bracketed;
+  if (bracketed && !isRedundant(bracketed, label)) return bracketed;
   const periodWords = splitWords(label.text).filter((word) => INCOME_PERIOD_SET.has(foldText(word)));
   return hasTopic(label, 'income') ? periodWords.join(' ') : '';
 }
@@ -19,7 +25,6 @@ function findQualifier(label: Label): string {
 export function keepQualifier(entry: Entry): Entry {
   const { label, owner, values } = entry;
   if (!label || owner || !isFieldKey(label.topics[0])) return entry;
-  if (isBirthMoment(label) || hasTopic(label, 'bloodGroup', ...NUMERIC_TOPICS)) return entry;
   if (PROPERTY_KIND_SET.has(foldText(label.text)))
     return { ...entry, values: prefixLabel(label.text, values) };
   const keepsTypedLabel = label.person === 'sibling' || label.person === 'otherRelative';

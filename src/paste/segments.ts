@@ -1,8 +1,9 @@
-import { findLabels } from './findLabels';
+import { findInnerLabels } from './innerLabels';
 import type { Label } from './labels';
-import { LIST_NUMBER, type Line } from './lines';
+import { findLeadingLabel } from './leadingLabel';
+import type { Line } from './lines';
 import { hasContent, trimCharacters } from './punctuation';
-import type { Separator } from './tokens';
+import { tokenizeLine, type Separator } from './tokens';
 
 /** A label with the text up to the next label on its line, or text without a label. */
 export interface Segment {
@@ -16,8 +17,6 @@ export interface Segment {
   startsLine: boolean;
 }
 
-const SERIAL_NUMBER = /^[\d०-९]{1,2}[ -]{1,3}$/;
-
 function flattenCells(text: string): string {
   return text.replace(/\t/g, ' ').trim();
 }
@@ -28,10 +27,11 @@ function cleanValue(text: string, precedesLabel: boolean): string {
 }
 
 export function splitSegments(line: Line): Segment[] {
-  const matches = findLabels(line.text);
+  const tokens = tokenizeLine(line.text);
+  const leading = findLeadingLabel(line.text, tokens);
+  const matches = [...(leading ? [leading] : []), ...findInnerLabels(line.text, tokens, leading)];
   const prefix = line.text.slice(0, matches[0]?.start);
-  const hasLeadingText =
-    matches.length === 0 || hasContent(prefix.replace(LIST_NUMBER, '').replace(SERIAL_NUMBER, ''));
+  const hasLeadingText = !leading && hasContent(prefix);
   const segments = matches.map(({ label, separator, start, valueStart }, index): Segment => {
     const end = matches[index + 1]?.start;
     const startsLine = index === 0 && !hasLeadingText;

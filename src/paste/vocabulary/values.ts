@@ -80,3 +80,6 @@ export const OPTION_SYNONYMS: Partial<Record<OptionKey, string>> = { widowed: '�
 
 /** Labels that name one kind of property. */
 export const PROPERTY_KINDS = 'शेती, खेती, शेतजमीन, जमीन, घर, मकान, land, sheti';
+
+/** A form's hints in brackets after a label. */
+export const FORMAT_HINTS = 'dd mm yyyy, hh mm, [in] cm|cms|ft|feet [inches], सेमी, फूट [इंच]';

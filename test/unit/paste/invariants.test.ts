@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_LABEL_LENGTH } from '../../../src/biodata/limits';
 import { FIELD_LABELS } from '../../../src/i18n/words/fieldLabels';
 import { SECTION_HEADINGS } from '../../../src/i18n/words/page';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createBiodata } from '../../../src/biodata/createBiodata';
 import { createCustomField, createField, FIELD_KEYS } from '../../../src/biodata/fields';
 import { formatValue } from '../../../src/biodata/formatValue';
