@@ -1,4 +1,5 @@
 const expoConfig = require('eslint-config-expo/flat');
+const { hermesRules } = require('./scripts/hermesLintRules');
 
 const PHONE_PACKAGES = [
   '@react-native-async-storage/*',
@@ -67,6 +68,7 @@ module.exports = [
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  { files: ['{src,phone}/**/*.{ts,tsx}'], ignores: ['src/sheet/page/**'], rules: hermesRules },
   forbidPackages(['src/**'], [...PHONE_PACKAGES, ...BROWSER_PACKAGES]),
   forbidPackages(['web/**', 'dev/**'], PHONE_PACKAGES),
   forbidPackages(['phone/**'], BROWSER_PACKAGES),
