@@ -18,14 +18,6 @@ export const PALETTES = {
     secondary: '#7fa6e8',
     tint: '#eaf0fb',
   },
-  midnight: {
-    paper: '#fffdf8',
-    ink: '#1b1e29',
-    primary: '#14213f',
-    accent: '#c9a04a',
-    secondary: '#7c93c4',
-    tint: '#f3eddf',
-  },
   sky: {
     paper: '#fbfdff',
     ink: '#182433',

@@ -11,6 +11,8 @@ import type { FitReport, FitRequest } from './fit/browserEntry';
 
 const SHORT_ROW_COUNT = 8;
 const LONG_ROW_COUNT = 70;
+/** One step under the intended 11 pt, since line breaks differ a little between Chromium versions. */
+const MIN_TYPICAL_BODY_SIZE_PT = 10.5;
 const DEFAULT_DESIGN = getDesign('nila-lotus');
 const ONE_DESIGN_PER_LAYOUT = DESIGNS.filter(
   (design) => design === DESIGNS.find(({ layout }) => layout === design.layout),
@@ -84,7 +86,7 @@ test.describe('every design', () => {
             design,
           );
           expect(report.pageCount).toBe(1);
-          expect(report.bodySizePt).toBeGreaterThanOrEqual(10.5);
+          expect(report.bodySizePt).toBeGreaterThanOrEqual(MIN_TYPICAL_BODY_SIZE_PT);
         }
         await expectFaultlessFit(
           sheet,

@@ -9,10 +9,10 @@ const FIXED_TEXT_FONT_IDS: FontId[] = ['baloo', 'inknut', 'poppins'];
 /** `scale` evens out the faces' apparent sizes. `shift` (em, downwards) centres their letters in a box. */
 const FONT_METRICS: Record<FontId, { scale: number; shift: number }> = {
   'noto-sans': { scale: 1, shift: 0.08 },
-  'noto-serif': { scale: 1, shift: 0.12 },
+  'noto-serif': { scale: 1, shift: 0.14 },
   mukta: { scale: 1.04, shift: 0.06 },
   hind: { scale: 1.04, shift: 0.09 },
-  baloo: { scale: 1.06, shift: 0.05 },
+  baloo: { scale: 1.06, shift: 0.08 },
   poppins: { scale: 0.95, shift: 0.04 },
   kalam: { scale: 1.06, shift: 0.1 },
   inknut: { scale: 0.9, shift: 0 },
@@ -26,21 +26,20 @@ const LINE_HEIGHTS: Record<BodyFontId, number> = {
   hind: 1.3,
 };
 
-/** Latin letters look larger than Devanagari, and sit nearer the middle of their line. */
-const LATIN_FACTORS = { scale: 0.94, shift: 0.5 };
-const DEVANAGARI_FACTORS = { scale: 1, shift: 1 };
+/** Latin letters look larger than Devanagari of the same size. */
+const ENGLISH_HEADING_SCALE = 0.94;
 
 export function getFontStyle({ body, display }: Design['fonts'], language: SheetContent['language']): Style {
-  const { scale, shift } = language === 'en' ? LATIN_FACTORS : DEVANAGARI_FACTORS;
+  const languageScale = language === 'en' ? ENGLISH_HEADING_SCALE : 1;
   const headline = FIXED_TEXT_FONT_IDS.includes(display) ? body : display;
   return {
     '--body-font': body,
-    '--body-shift': FONT_METRICS[body].shift * shift,
+    '--body-shift': FONT_METRICS[body].shift,
     '--line-height': LINE_HEIGHTS[body],
     '--headline-font': headline,
-    '--headline-shift': FONT_METRICS[headline].shift * shift,
+    '--headline-shift': FONT_METRICS[headline].shift,
     '--display-font': display,
-    '--display-scale': FONT_METRICS[display].scale * scale,
-    '--display-shift': FONT_METRICS[display].shift * shift,
+    '--display-scale': FONT_METRICS[display].scale * languageScale,
+    '--display-shift': FONT_METRICS[display].shift,
   };
 }

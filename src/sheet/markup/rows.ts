@@ -6,7 +6,7 @@ import { renderBox, renderStyle, type Style } from './html';
 /** A row with more text takes the full width of a section whose rows are tiles. */
 const MAX_TILE_LENGTH = 90;
 /** In a narrow column, a longer unbroken value, such as an email address, is set smaller to stay whole. */
-const MAX_FULL_SIZE_WORD_LENGTH = 20;
+const MAX_FULL_SIZE_WORD_LENGTH = 21;
 
 function getValueStyle(value: string): Style {
   const isLongWord = value.length > MAX_FULL_SIZE_WORD_LENGTH && /^[!-~]+$/.test(value);

@@ -3,7 +3,7 @@ import { renderCenteredHeader, renderName } from '../header';
 import { renderPhoto } from '../photo';
 import type { Layout } from './layout';
 
-/** An open book: the photo and the first rows on the left of a rule, and the other rows on its right. */
+/** An open book: two columns with a rule between them, one of them headed by the photo. */
 export const twoColumns: Layout = {
   className: 'two-columns',
   maxBodySizePt: 13,
