@@ -37,6 +37,8 @@ test('a touch drag moves the selection', async ({ page, context }) => {
 
 test('the keyboard alone zooms, moves and confirms', async ({ page }) => {
   const { getCrop } = await openCropper(page);
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Tab');
   await expect(page.getByRole('slider', { name: CROP_LABELS.zoom })).toBeFocused();
   await page.keyboard.press('End');
   await page.keyboard.press('Shift+Tab');

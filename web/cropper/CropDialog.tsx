@@ -43,7 +43,9 @@ export function CropDialog({ imageUrl, labels, onClose }: CropDialogProps): Reac
       }
     >
       <style>{CROP_DIALOG_CSS}</style>
-      <h1 id="crop-title">{labels.title}</h1>
+      <h1 id="crop-title" tabIndex={-1}>
+        {labels.title}
+      </h1>
       <div className="crop-viewport">
         <Cropper
           image={imageUrl}

@@ -32,6 +32,7 @@ export const CROP_DIALOG_CSS = `
   font-weight: 600;
 }
 .crop-viewport { position: relative; background: black; }
+.crop-viewport .reactEasyCrop_Container { inset: 12px; }
 .crop-viewport .reactEasyCrop_CropArea { border: 2px solid white; color: rgb(0 0 0 / 60%); }
 .crop-dialog form {
   display: grid;
@@ -60,8 +61,12 @@ export const CROP_DIALOG_CSS = `
   cursor: pointer;
 }
 .crop-dialog button:active, .crop-dialog button:disabled { opacity: 0.7; }
-.crop-dialog :focus-visible { outline: 3px solid var(--primary); outline-offset: 2px; }
-.crop-viewport :focus-visible { outline-color: white; outline-offset: -5px; }
+.crop-dialog :is(h1, input) { outline: none; }
+.crop-dialog :is(button:focus-visible, label:has(:focus-visible)) {
+  outline: 3px solid var(--primary);
+  outline-offset: 3px;
+}
+.crop-viewport :focus-visible { outline: 3px solid white; outline-offset: -5px; }
 .crop-dialog svg {
   flex: none;
   width: 1.2em;
