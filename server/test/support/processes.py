@@ -79,7 +79,6 @@ def format_redis_url(port: int) -> str:
 def run_module(
     module: str, log_directory: Path, **settings: object
 ) -> AbstractContextManager[LoggedProcess]:
-    """Run `python -m module` with `settings` as its only `STUDIO_*` variables."""
-    environment = {key: value for key, value in os.environ.items() if not key.startswith("STUDIO_")}
-    environment |= {f"STUDIO_{name.upper()}": str(value) for name, value in settings.items()}
+    """Run `python -m module` with `settings` as its entire environment."""
+    environment = {f"STUDIO_{name.upper()}": str(value) for name, value in settings.items()}
     return run_process([sys.executable, "-m", module], log_directory, environment)
