@@ -1,5 +1,6 @@
 import type { DocumentSection } from '../../biodata/document';
 import type { Design } from '../../designs/design';
+import { css } from './css';
 import { renderBox } from './html';
 import { estimateLineCount, PHOTO_LINE_COUNT, splitSections } from './lineCount';
 import { renderSections } from './sections';
@@ -7,6 +8,7 @@ import { renderSections } from './sections';
 interface ColumnBalance {
   left: DocumentSection[];
   right: DocumentSection[];
+  /** Of the taller column. */
   lineCount: number;
 }
 
@@ -18,7 +20,7 @@ function canLevelHeadings(left: DocumentSection[], right: DocumentSection[]): bo
   return left.length === 2 && right.length === 2 && lineDifference <= MAX_LEVELED_LINE_DIFFERENCE;
 }
 
-/** Returns the line count of the taller column, and the sections of both, under the given lines of photo. */
+/** Splits `sections` between two columns that start with the given lines of photo. */
 function balanceColumns(
   sections: DocumentSection[],
   leftPhotoLineCount: number,
@@ -53,14 +55,37 @@ export function renderTwoColumns(sections: DocumentSection[], design: Design, ph
   );
 }
 
-export const COLUMNS_CSS = /* CSS */ `
-.page { --column-gap: 1.6em; }
-.half { --max-label-width: 7.6em; --label-gap: 0em; --tile-gap: 0.5em; }
-.half + .half { margin-left: var(--column-gap); }
-.half .rows-colon .row { padding: 0.12em 0; }
-.half .rows-tiles .row { flex: 1 0 auto; min-width: 50%; }
-.split.is-level { display: grid; grid: auto-flow dense / repeat(2, minmax(0, 1fr)); column-gap: var(--column-gap); }
-.is-level .half { display: contents; }
-.is-level .half .section { grid-column: 1; }
-.is-level .half + .half .section { grid-column: 2; }
+export const COLUMNS_CSS = css`
+  .page {
+    --column-gap: 1.6em;
+  }
+  .half {
+    --max-label-width: 7.6em;
+    --label-gap: 0em;
+    --tile-gap: 0.5em;
+  }
+  .half + .half {
+    margin-left: var(--column-gap);
+  }
+  .half .rows-colon .row {
+    padding: 0.12em 0;
+  }
+  .half .rows-tiles .row {
+    flex: 1 0 auto;
+    min-width: 50%;
+  }
+  .split.is-level {
+    display: grid;
+    grid: auto-flow dense / repeat(2, minmax(0, 1fr));
+    column-gap: var(--column-gap);
+  }
+  .is-level .half {
+    display: contents;
+  }
+  .is-level .half .section {
+    grid-column: 1;
+  }
+  .is-level .half + .half .section {
+    grid-column: 2;
+  }
 `;

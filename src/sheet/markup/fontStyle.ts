@@ -9,7 +9,7 @@ const FIXED_TEXT_FONT_IDS: FontId[] = ['baloo', 'inknut', 'poppins'];
 /** `scale` evens out the faces' apparent sizes. `shift` (em, downwards) centres their letters in a box. */
 const FONT_METRICS: Record<FontId, { scale: number; shift: number }> = {
   'noto-sans': { scale: 1, shift: 0.08 },
-  'noto-serif': { scale: 1, shift: 0.14 },
+  'noto-serif': { scale: 1, shift: 0.17 },
   mukta: { scale: 1.04, shift: 0.06 },
   hind: { scale: 1.04, shift: 0.09 },
   baloo: { scale: 1.06, shift: 0.08 },

@@ -1,5 +1,6 @@
 import type { DocumentSection } from '../../biodata/document';
 import type { Design, HeadingStyle } from '../../designs/design';
+import { css } from './css';
 import { renderBox } from './html';
 import { estimateLineCount } from './lineCount';
 import { renderSections } from './sections';
@@ -40,14 +41,45 @@ export function splitContactFooter(
   };
 }
 
-export const FOOTER_CSS = /* CSS */ `
-.footer { display: flex; flex-direction: column; flex-grow: 0.08; justify-content: flex-end; }
-.footer .section { flex-grow: 0; --label-width: 99em; }
-.footer .heading-pill .rule:first-child { display: block; }
-.footer .rows { flex-flow: row wrap; justify-content: center; }
-.footer .row { flex: none; flex-wrap: nowrap; max-width: 100%; padding: 0.1em 0.7em; }
-.footer .row:first-child { width: 100%; justify-content: center; }
-.footer .label { flex: none; margin-right: 0; }
-.footer .colon { flex: none; width: 0.9em; padding-left: 0.25em; }
-.footer .value { flex: initial; min-width: 0; }
+export const FOOTER_CSS = css`
+  .footer {
+    display: flex;
+    flex-direction: column;
+    flex-grow: 0.08;
+    justify-content: flex-end;
+  }
+  .footer .section {
+    flex-grow: 0;
+    --label-width: 99em;
+  }
+  .footer .heading-pill .rule:first-child {
+    display: block;
+  }
+  .footer .rows {
+    flex-flow: row wrap;
+    justify-content: center;
+  }
+  .footer .row {
+    flex: none;
+    flex-wrap: nowrap;
+    max-width: 100%;
+    padding: 0.1em 0.7em;
+  }
+  .footer .row:first-child {
+    width: 100%;
+    justify-content: center;
+  }
+  .footer .label {
+    flex: none;
+    margin-right: 0;
+  }
+  .footer .colon {
+    flex: none;
+    width: 0.9em;
+    padding-left: 0.25em;
+  }
+  .footer .value {
+    flex: initial;
+    min-width: 0;
+  }
 `;

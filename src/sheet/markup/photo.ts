@@ -1,5 +1,6 @@
 import type { Design } from '../../designs/design';
 import type { SheetContent } from '../content';
+import { css } from './css';
 import { PHOTO_MOUNTS } from './drawings/photoMounts';
 import { renderBox } from './html';
 import { renderImage } from './images';
@@ -25,9 +26,21 @@ export function renderPhoto({ photo }: SheetContent, { photoShape }: Design): st
   });
 }
 
-export const PHOTO_CSS = /* CSS */ `
-.page { --photo-width: min(var(--unit) * 12, 54mm); }
-.photo { position: relative; flex: none; }
-.photo-mount { width: 100%; height: 100%; }
-.photo-image { position: absolute; object-fit: cover; object-position: 50% 15%; }
+export const PHOTO_CSS = css`
+  .page {
+    --photo-width: min(var(--unit) * 12, 54mm);
+  }
+  .photo {
+    position: relative;
+    flex: none;
+  }
+  .photo-mount {
+    width: 100%;
+    height: 100%;
+  }
+  .photo-image {
+    position: absolute;
+    object-fit: cover;
+    object-position: 50% 15%;
+  }
 `;

@@ -1,5 +1,6 @@
 import type { DocumentSection } from '../../biodata/document';
 import type { Design } from '../../designs/design';
+import { css } from './css';
 import { renderHeading } from './headings';
 import { renderBox, renderStyle } from './html';
 import { estimateLineCount } from './lineCount';
@@ -23,10 +24,28 @@ export function renderSplit(children: string[], sections: DocumentSection[]): st
   return renderBox('split', children, { '--weight': estimateLineCount(sections) });
 }
 
-export const SECTIONS_CSS = /* CSS */ `
-.section, .column { display: flex; flex-direction: column; }
-.section { flex: var(--weight) 0 auto; padding-top: 0.75em; }
-.split { display: flex; flex: var(--weight) 0 auto; }
-.column { flex: 1; min-width: 0; }
-.deep-panel { --text-color: var(--paper); --heading-color: var(--pale-accent); position: relative; background-color: var(--primary); }
+export const SECTIONS_CSS = css`
+  .section,
+  .column {
+    display: flex;
+    flex-direction: column;
+  }
+  .section {
+    flex: var(--weight) 0 auto;
+    padding-top: 0.75em;
+  }
+  .split {
+    display: flex;
+    flex: var(--weight) 0 auto;
+  }
+  .column {
+    flex: 1;
+    min-width: 0;
+  }
+  .deep-panel {
+    --text-color: var(--paper);
+    --heading-color: var(--pale-accent);
+    position: relative;
+    background-color: var(--primary);
+  }
 `;

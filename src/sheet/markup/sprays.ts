@@ -1,3 +1,4 @@
+import { css } from './css';
 import { LAYOUT_ORNAMENTS } from './drawings/layoutOrnaments';
 import { renderBox } from './html';
 import { renderImage } from './images';
@@ -16,7 +17,16 @@ export function renderBetweenSprays(pictureHtml: string): string {
   );
 }
 
-export const SPRAYS_CSS = /* CSS */ `
-.sprays { --spray-width: 38mm; display: flex; justify-content: center; align-items: center; }
-.spray { width: var(--spray-width); height: calc(var(--spray-width) * ${height / width}); margin: 0 1.5mm; }
+export const SPRAYS_CSS = css`
+  .sprays {
+    --spray-width: 38mm;
+    display: flex;
+    justify-content: center;
+    align-items: center;
+  }
+  .spray {
+    width: var(--spray-width);
+    height: calc(var(--spray-width) * ${height / width});
+    margin: 0 1.5mm;
+  }
 `;

@@ -1,4 +1,5 @@
 import { renderTwoColumns } from '../columns';
+import { css } from '../css';
 import { PETAL_EDGE_MM } from '../drawings/layoutOrnaments';
 import { renderInlineHeader, renderName } from '../header';
 import { renderBox } from '../html';
@@ -23,20 +24,45 @@ export const banner: Layout = {
       renderBody(content.sections, design)
     );
   },
-  css: /* CSS */ `
-.page.banner { --side-margin: 2.5mm; }
-.banner .content { justify-content: flex-start; }
-.banner .content > .split { flex-grow: calc(var(--weight) / 22); }
-.banner .deep-panel {
-  --photo-width: 43mm; --name-size: 2.9;
-  display: flex; flex-grow: 0.2; align-items: center;
-  margin: calc(-1 * var(--margin-top)) calc(-1 * var(--margin-right)) ${PETAL_EDGE_MM}mm calc(-1 * var(--margin-left));
-  padding: 11mm var(--margin-right) 7mm var(--margin-left);
-}
-.banner .bottom-edge { position: absolute; top: calc(100% - 1px); left: 0; width: 100%; height: ${PETAL_EDGE_MM}mm; }
-.banner .name { color: var(--paper); }
-.banner .inline-header + .name { margin-top: calc(var(--unit) * 0.8); }
-.banner .spray { --spray-width: 44mm; margin: 0 0 -3mm -1mm; }
-.banner .photo { margin-left: 1.2em; }
-`,
+  css: css`
+    .page.banner {
+      --side-margin: 2.5mm;
+    }
+    .banner .content {
+      justify-content: flex-start;
+    }
+    .banner .content > .split {
+      flex-grow: calc(var(--weight) / 22);
+    }
+    .banner .deep-panel {
+      --photo-width: 43mm;
+      --name-size: 2.9;
+      display: flex;
+      flex-grow: 0.2;
+      align-items: center;
+      margin: calc(-1 * var(--margin-top)) calc(-1 * var(--margin-right)) ${PETAL_EDGE_MM}mm
+        calc(-1 * var(--margin-left));
+      padding: 11mm var(--margin-right) 7mm var(--margin-left);
+    }
+    .banner .bottom-edge {
+      position: absolute;
+      top: calc(100% - 1px);
+      left: 0;
+      width: 100%;
+      height: ${PETAL_EDGE_MM}mm;
+    }
+    .banner .name {
+      color: var(--paper);
+    }
+    .banner .inline-header + .name {
+      margin-top: calc(var(--unit) * 0.8);
+    }
+    .banner .spray {
+      --spray-width: 44mm;
+      margin: 0 0 -3mm -1mm;
+    }
+    .banner .photo {
+      margin-left: 1.2em;
+    }
+  `,
 };

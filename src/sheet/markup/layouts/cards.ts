@@ -1,4 +1,5 @@
 import { renderTwoColumns } from '../columns';
+import { css } from '../css';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
 import { renderPhoto } from '../photo';
@@ -15,10 +16,27 @@ export const cards: Layout = {
       renderTwoColumns(content.sections, design)
     );
   },
-  css: /* CSS */ `
-.page.cards { --side-margin: 1.5mm; --column-gap: 0.8em; }
-.cards .letterhead { --photo-width: 50mm; display: flex; flex-grow: 0.2; align-items: center; padding-bottom: 0.3em; text-align: center; }
-.cards .photo { margin-right: 1.2em; }
-.cards .section { margin-top: 0.8em; padding: 0.7em 0.9em; border-radius: 0.8em; background-color: var(--tint); }
-`,
+  css: css`
+    .page.cards {
+      --side-margin: 1.5mm;
+      --column-gap: 0.8em;
+    }
+    .cards .letterhead {
+      --photo-width: 50mm;
+      display: flex;
+      flex-grow: 0.2;
+      align-items: center;
+      padding-bottom: 0.3em;
+      text-align: center;
+    }
+    .cards .photo {
+      margin-right: 1.2em;
+    }
+    .cards .section {
+      margin-top: 0.8em;
+      padding: 0.7em 0.9em;
+      border-radius: 0.8em;
+      background-color: var(--tint);
+    }
+  `,
 };

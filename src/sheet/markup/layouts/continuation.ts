@@ -1,5 +1,6 @@
 import type { Design } from '../../../designs/design';
 import type { SheetContent } from '../../content';
+import { css } from '../css';
 import { renderBox, renderText } from '../html';
 import { renderImage, renderOrnament } from '../images';
 import { renderSections } from '../sections';
@@ -23,13 +24,32 @@ export function renderContinuation(
   );
 }
 
-export const CONTINUATION_CSS = /* CSS */ `
-.running-head { font: 700 14pt/1.5 var(--body-font); color: var(--primary); }
-.page.continuation { --label-gap: 1.6em; line-height: 1.5; }
-.continuation .content { justify-content: flex-start; }
-.continuation .content > .section { flex-grow: calc(var(--weight) / 90); }
-.continuation .heading { font-size: 1.25em; }
-.continuation .heading-centered + .rows, .continuation .heading-cartouche + .rows-colon,
-.continuation .heading-outline + .rows { --row-indent: 20mm; }
-.end-mark { width: 50mm; height: 16mm; margin: 10mm auto 0; }
+export const CONTINUATION_CSS = css`
+  .running-head {
+    font: 700 14pt/1.5 var(--body-font);
+    color: var(--primary);
+  }
+  .page.continuation {
+    --label-gap: 1.6em;
+    line-height: 1.5;
+  }
+  .continuation .content {
+    justify-content: flex-start;
+  }
+  .continuation .content > .section {
+    flex-grow: calc(var(--weight) / 90);
+  }
+  .continuation .heading {
+    font-size: 1.25em;
+  }
+  .continuation .heading-centered + .rows,
+  .continuation .heading-cartouche + .rows-colon,
+  .continuation .heading-outline + .rows {
+    --row-indent: 20mm;
+  }
+  .end-mark {
+    width: 50mm;
+    height: 16mm;
+    margin: 10mm auto 0;
+  }
 `;

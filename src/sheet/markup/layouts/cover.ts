@@ -1,3 +1,4 @@
+import { css } from '../css';
 import { renderFooter } from '../footer';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderImage } from '../images';
@@ -16,11 +17,27 @@ export const cover: Layout = {
       renderFooter(content.sections, design),
       content.photo ? '' : renderImage('panel-lotus'),
     ].join(''),
-  css: /* CSS */ `
-.page.cover { --unit: calc(var(--body-size) * 1.15); --photo-width: calc(var(--unit) * 10); --emblem-size: 7; --name-size: 2.1; }
-.cover .sprays { --spray-width: 24mm; }
-.cover .centered-header + .name { --name-size: 2.7; margin: 22mm 0 8mm; }
-.cover .panel-lotus { width: 75mm; height: 24mm; margin: 12mm auto 0; }
-.cover .photo { margin: 1.2em auto 0.4em; }
-`,
+  css: css`
+    .page.cover {
+      --unit: calc(var(--body-size) * 1.15);
+      --photo-width: calc(var(--unit) * 10);
+      --emblem-size: 7;
+      --name-size: 2.1;
+    }
+    .cover .sprays {
+      --spray-width: 24mm;
+    }
+    .cover .centered-header + .name {
+      --name-size: 2.7;
+      margin: 22mm 0 8mm;
+    }
+    .cover .panel-lotus {
+      width: 75mm;
+      height: 24mm;
+      margin: 12mm auto 0;
+    }
+    .cover .photo {
+      margin: 1.2em auto 0.4em;
+    }
+  `,
 };

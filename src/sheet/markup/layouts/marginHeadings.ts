@@ -1,3 +1,4 @@
+import { css } from '../css';
 import { renderInlineHeader, renderName } from '../header';
 import { renderBox } from '../html';
 import { renderPhoto } from '../photo';
@@ -15,14 +16,41 @@ export const marginHeadings: Layout = {
       renderSections(content.sections, { ...design, headingStyle: 'plain' })
     );
   },
-  css: /* CSS */ `
-.margin-headings .letterhead { --photo-width: 43mm; --name-size: 2.7; display: flex; align-items: center; padding-bottom: 0.4em; }
-.margin-headings .inline-header + .name { margin-top: calc(var(--unit) * 1.4); }
-.margin-headings .photo { margin-left: 1.2em; }
-.margin-headings .section { flex-direction: row; margin-top: 0.6em; padding-top: 0.6em; border-top: 1px solid var(--accent); }
-.margin-headings .heading { flex-direction: column-reverse; justify-content: flex-end; align-items: flex-start; width: 7em; padding-right: 1.2em; }
-.margin-headings .heading .heading-text { margin: 0 0 0.2em; }
-.margin-headings .rows { flex: 1; }
-.margin-headings .bullet { font-size: 1.3em; }
-`,
+  css: css`
+    .margin-headings .letterhead {
+      --photo-width: 43mm;
+      --name-size: 2.7;
+      display: flex;
+      align-items: center;
+      padding-bottom: 0.4em;
+    }
+    .margin-headings .inline-header + .name {
+      margin-top: calc(var(--unit) * 1.4);
+    }
+    .margin-headings .photo {
+      margin-left: 1.2em;
+    }
+    .margin-headings .section {
+      flex-direction: row;
+      margin-top: 0.6em;
+      padding-top: 0.6em;
+      border-top: 1px solid var(--accent);
+    }
+    .margin-headings .heading {
+      flex-direction: column-reverse;
+      justify-content: flex-end;
+      align-items: flex-start;
+      width: 7em;
+      padding-right: 1.2em;
+    }
+    .margin-headings .heading .heading-text {
+      margin: 0 0 0.2em;
+    }
+    .margin-headings .rows {
+      flex: 1;
+    }
+    .margin-headings .bullet {
+      font-size: 1.3em;
+    }
+  `,
 };

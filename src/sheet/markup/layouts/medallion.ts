@@ -1,4 +1,5 @@
 import { renderTwoColumns } from '../columns';
+import { css } from '../css';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderPhoto } from '../photo';
 import { renderBetweenSprays } from '../sprays';
@@ -18,8 +19,14 @@ export const medallion: Layout = {
       renderTwoColumns(content.sections, design),
     ].join('');
   },
-  css: /* CSS */ `
-.page.medallion { --side-margin: 1.5mm; --emblem-size: 5.8; }
-.medallion .photo { --photo-width: calc(var(--unit) * 10.6); margin: 0.4em 0 0.3em; }
-`,
+  css: css`
+    .page.medallion {
+      --side-margin: 1.5mm;
+      --emblem-size: 5.8;
+    }
+    .medallion .photo {
+      --photo-width: calc(var(--unit) * 10.6);
+      margin: 0.4em 0 0.3em;
+    }
+  `,
 };

@@ -1,3 +1,4 @@
+import { css } from '../css';
 import { splitContactFooter } from '../footer';
 import { renderInlineHeader, renderName } from '../header';
 import { renderBox } from '../html';
@@ -35,16 +36,42 @@ export const photoLeft: Layout = {
       footerHtml,
     ].join('');
   },
-  css: /* CSS */ `
-.page.photo-left { --side-margin: 2.5mm; --label-gap: 0.3em; --max-label-width: 8.2em; --name-size: 2.5; --photo-width: 60mm; }
-.photo-left .inline-header {
-  --title-size: 1.6; justify-content: center; margin-bottom: 0.8em; padding-bottom: 0.7em;
-  border-bottom: 1px solid var(--accent); text-align: center;
-}
-.photo-left .photo { align-self: center; margin: 0.4em 8mm 0 0; }
-.photo-left .under-photo { --tile-width: 100%; flex: 0 0 var(--photo-width); margin-right: 8mm; }
-.photo-left .under-photo .section { flex-grow: 0.6; }
-.photo-left .name + .section { padding-top: 0.35em; }
-.photo-left .column:only-child .name { text-align: center; }
-`,
+  css: css`
+    .page.photo-left {
+      --side-margin: 2.5mm;
+      --label-gap: 0.3em;
+      --max-label-width: 8.2em;
+      --name-size: 2.5;
+      --photo-width: 60mm;
+    }
+    .photo-left .inline-header {
+      --title-size: 1.6;
+      justify-content: center;
+      margin-bottom: 0.8em;
+      padding-bottom: 0.7em;
+      border-bottom: 1px solid var(--accent);
+      text-align: center;
+    }
+    .photo-left .photo {
+      align-self: center;
+      margin: 0.4em 8mm 0 0;
+    }
+    .photo-left .under-photo {
+      --tile-width: 100%;
+      flex: 0 0 var(--photo-width);
+      margin-right: 8mm;
+    }
+    .photo-left .under-photo .section {
+      flex-grow: 0.6;
+    }
+    .photo-left[lang='en'] .heading {
+      font-size: 1.06em;
+    }
+    .photo-left .name + .section {
+      padding-top: 0.35em;
+    }
+    .photo-left .column:only-child .name {
+      text-align: center;
+    }
+  `,
 };

@@ -1,3 +1,4 @@
+import { css } from '../css';
 import { splitContactFooter } from '../footer';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
@@ -24,7 +25,10 @@ export const photoRight: Layout = {
       footerHtml,
     ].join('');
   },
-  css: /* CSS */ `
-.photo-right .photo { --photo-width: 46mm; margin: 1.4em 0 0 0.9em; }
-`,
+  css: css`
+    .photo-right .photo {
+      --photo-width: 46mm;
+      margin: 1.4em 0 0 0.9em;
+    }
+  `,
 };

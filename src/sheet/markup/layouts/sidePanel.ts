@@ -1,3 +1,4 @@
+import { css } from '../css';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
 import { renderImage } from '../images';
@@ -24,17 +25,41 @@ export const sidePanel: Layout = {
     ];
     return renderCenteredHeader(content, design) + renderName(content) + renderSplit(columns, main);
   },
-  css: /* CSS */ `
-.page.side-panel { --side-margin: 1.5mm; }
-.side-panel .split { --max-label-width: 8.2em; --label-gap: 0em; margin-top: 0.6em; }
-.side-panel .section:first-child { padding-top: 0; }
-.side-panel .panel {
-  --tile-width: 100%; --photo-width: 11.2em;
-  flex: none; width: 15em; margin-left: 1.3em; padding: 1.3em 0.8em 0.8em;
-  border-radius: 0.6em; background-color: var(--tint); text-align: center;
-}
-.side-panel .photo { align-self: center; margin-bottom: 0.4em; }
-.side-panel .panel .section { flex-grow: 0.4; margin-top: auto; }
-.side-panel .panel-lotus { width: 12.5em; height: 4em; margin: auto auto 0; }
-`,
+  css: css`
+    .page.side-panel {
+      --side-margin: 1.5mm;
+    }
+    .side-panel .split {
+      --max-label-width: 8.2em;
+      --label-gap: 0em;
+      margin-top: 0.6em;
+    }
+    .side-panel .section:first-child {
+      padding-top: 0;
+    }
+    .side-panel .panel {
+      --tile-width: 100%;
+      --photo-width: 11.2em;
+      flex: none;
+      width: 15em;
+      margin-left: 1.3em;
+      padding: 1.3em 0.8em 0.8em;
+      border-radius: 0.6em;
+      background-color: var(--tint);
+      text-align: center;
+    }
+    .side-panel .photo {
+      align-self: center;
+      margin-bottom: 0.4em;
+    }
+    .side-panel .panel .section {
+      flex-grow: 0.4;
+      margin-top: auto;
+    }
+    .side-panel .panel-lotus {
+      width: 12.5em;
+      height: 4em;
+      margin: auto auto 0;
+    }
+  `,
 };

@@ -1,5 +1,6 @@
 import type { Design } from '../../../designs/design';
 import type { SheetContent } from '../../content';
+import { css } from '../css';
 import { renderCenteredHeader, renderEmblems, renderName } from '../header';
 import { renderBox } from '../html';
 import { renderPhoto } from '../photo';
@@ -23,10 +24,27 @@ export const table: Layout = {
   className: 'table',
   maxBodySizePt: 14.5,
   render: (content, design) => renderLetterhead(content, design) + renderSections(content.sections, design),
-  css: /* CSS */ `
-.page.table { --unit: 12pt; --photo-width: 40mm; --label-gap: 3em; --side-margin: 3mm; }
-.table .letterhead { display: flex; flex-grow: 0.1; align-items: center; padding: 0.3em 0; text-align: center; }
-.table .letterhead > .emblems { --emblem-size: 8.4; width: var(--photo-width); margin-right: 4mm; }
-.table .photo { margin-left: 4mm; }
-`,
+  css: css`
+    .page.table {
+      --unit: 12pt;
+      --photo-width: 40mm;
+      --label-gap: 3em;
+      --side-margin: 3mm;
+    }
+    .table .letterhead {
+      display: flex;
+      flex-grow: 0.1;
+      align-items: center;
+      padding: 0.3em 0;
+      text-align: center;
+    }
+    .table .letterhead > .emblems {
+      --emblem-size: 8.4;
+      width: var(--photo-width);
+      margin-right: 4mm;
+    }
+    .table .photo {
+      margin-left: 4mm;
+    }
+  `,
 };

@@ -1,6 +1,7 @@
 import type { DocumentSection } from '../../../biodata/document';
 import type { Design } from '../../../designs/design';
 import { renderTwoColumns } from '../columns';
+import { css } from '../css';
 import { splitContactFooter } from '../footer';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
@@ -41,13 +42,30 @@ export const triptych: Layout = {
         : renderTwoColumns(body, design);
     return renderCenteredHeader(content, design) + renderName(content) + bodyHtml + footerHtml;
   },
-  css: /* CSS */ `
-.page.triptych { --side-margin: 1.5mm; }
-.triptych .half .section { flex-grow: 0.45; }
-.triptych .content > .split { flex-grow: 0.1; }
-.flanked { --tile-width: 100%; display: flex; flex: 1 0 auto; align-items: center; }
-.flanked .rows { flex: 1; }
-.flanked .rows:first-child { text-align: right; }
-.flanked .photo { margin: 0.4em 1.5em 0; }
-`,
+  css: css`
+    .page.triptych {
+      --side-margin: 1.5mm;
+    }
+    .triptych .half .section {
+      flex-grow: 0.45;
+    }
+    .triptych .content > .split {
+      flex-grow: 0.1;
+    }
+    .flanked {
+      --tile-width: 100%;
+      display: flex;
+      flex: 1 0 auto;
+      align-items: center;
+    }
+    .flanked .rows {
+      flex: 1;
+    }
+    .flanked .rows:first-child {
+      text-align: right;
+    }
+    .flanked .photo {
+      margin: 0.4em 1.5em 0;
+    }
+  `,
 };

@@ -1,4 +1,5 @@
 import { renderTwoColumns } from '../columns';
+import { css } from '../css';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderPhoto } from '../photo';
 import type { Layout } from './layout';
@@ -15,11 +16,25 @@ export const twoColumns: Layout = {
       renderTwoColumns(content.sections, design, renderPhoto(content, design))
     );
   },
-  css: /* CSS */ `
-.page.two-columns { --side-margin: 1.5mm; }
-.two-columns .split { margin-top: 0.6em; }
-.two-columns .half + .half { flex-grow: 1.16; margin-left: 1.1em; padding-left: 1.1em; border-left: 1px solid var(--pale-accent); }
-.two-columns .section:first-child { padding-top: 0; }
-.two-columns .photo { --photo-width: min(var(--unit) * 13, 56mm); margin: 0.2em auto; }
-`,
+  css: css`
+    .page.two-columns {
+      --side-margin: 1.5mm;
+    }
+    .two-columns .split {
+      margin-top: 0.6em;
+    }
+    .two-columns .half + .half {
+      flex-grow: 1.16;
+      margin-left: 1.1em;
+      padding-left: 1.1em;
+      border-left: 1px solid var(--pale-accent);
+    }
+    .two-columns .section:first-child {
+      padding-top: 0;
+    }
+    .two-columns .photo {
+      --photo-width: min(var(--unit) * 13, 56mm);
+      margin: 0.2em auto;
+    }
+  `,
 };
