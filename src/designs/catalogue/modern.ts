@@ -128,7 +128,7 @@ export const MODERN_DESIGNS: Design[] = [
     layout: 'photo-left',
     frame: 'foilMount',
     palette: PALETTES.maroon,
-    fonts: { body: 'noto-serif', display: 'inknut' },
+    fonts: { body: 'noto-serif', display: 'noto-serif' },
     headingStyle: 'rule',
     rowStyle: 'colon',
     photoShape: 'arch',

@@ -65,7 +65,7 @@ export const photoLeft: Layout = {
       flex-grow: 0.6;
     }
     .photo-left[lang='en'] .heading {
-      font-size: 1.06em;
+      font-size: 1.14em;
     }
     .photo-left .name + .section {
       padding-top: 0.35em;
