@@ -14,6 +14,7 @@ const PROVIDED_GLOBALS = new Set([
   'DOMException',
   'fetch',
   'Headers',
+  'Intl',
   'performance',
   'process',
   'queueMicrotask',

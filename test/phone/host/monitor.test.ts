@@ -1,8 +1,7 @@
 // Runs the real @sentry/react-native SDK, with `fetch` as the collector.
-import { beforeAll, expect, jest, test } from '@jest/globals';
+import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
 import { EventEmitter, once } from 'node:events';
-import * as sdk from '../../../phone/sentry';
-import { createMonitor } from '../../../src/monitoring/createMonitor';
+import { createMonitor, type SentrySdk } from '../../../src/monitoring/createMonitor';
 
 const MARKER = 'MARKER-प्रज्ञा';
 const collector = new EventEmitter();
@@ -10,7 +9,7 @@ const defaultErrorHandler = jest.fn();
 const monitor = createMonitor({
   dsn: 'http://key@localhost/1',
   appVersion: '1.2.3',
-  loadSdk: async () => sdk,
+  loadSdk: async () => jest.requireActual<SentrySdk>('../../../phone/sentry'),
 });
 
 async function receiveEnvelope() {
@@ -19,12 +18,18 @@ async function receiveEnvelope() {
 }
 
 beforeAll(() => {
+  // The SDK starts an interval when it loads, which would keep the Jest worker alive.
+  jest.useFakeTimers({ advanceTimers: true });
   globalThis.fetch = async (_url, request) => {
     collector.emit('envelope', request?.body);
     return new Response();
   };
   ErrorUtils.setGlobalHandler(defaultErrorHandler);
   monitor.startReporting('install-1');
+});
+
+afterAll(() => {
+  jest.useRealTimers();
 });
 
 test('a reported error has its Hermes frames, two tags and no message', async () => {

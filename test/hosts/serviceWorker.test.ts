@@ -1,14 +1,18 @@
 // Runs the release's service worker over a small site that has the same layout as web/dist.
 import { expect, type Page, test } from '@playwright/test';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { writeServiceWorker } from '../../scripts/writeServiceWorker';
 import { serveDirectory } from './serveDirectory';
 
-/** Replaces the site with a release whose button loads a lazy chunk, which sets the title to `version`. */
-async function deployRelease(siteDirectory: string, version: '1' | '2'): Promise<void> {
+type Version = '1' | '2';
+
+let releasesDirectory: string;
+
+/** Builds a release whose button loads a lazy chunk, which sets the title to `version`. */
+async function buildRelease(version: Version): Promise<void> {
+  const siteDirectory = path.join(releasesDirectory, version);
   const chunkName = `lazy-${version.repeat(32)}.js`;
-  await rm(siteDirectory, { recursive: true, force: true });
   await mkdir(path.join(siteDirectory, '_expo'), { recursive: true });
   await writeFile(path.join(siteDirectory, '_expo', chunkName), `document.title = '${version}'`);
   await writeFile(
@@ -16,6 +20,11 @@ async function deployRelease(siteDirectory: string, version: '1' | '2'): Promise
     `<button onclick="import('/_expo/${chunkName}')">Load</button>`,
   );
   await writeServiceWorker(siteDirectory);
+}
+
+async function deployRelease(siteDirectory: string, version: Version): Promise<void> {
+  await rm(siteDirectory, { recursive: true, force: true });
+  await cp(path.join(releasesDirectory, version), siteDirectory, { recursive: true });
 }
 
 async function installServiceWorker(page: Page, origin: string): Promise<void> {
@@ -29,6 +38,15 @@ async function loadChunkVersion(page: Page): Promise<string> {
   await expect(page).toHaveTitle(/\d/);
   return page.title();
 }
+
+// One worker runs both tests, so that Workbox builds each release once.
+test.describe.configure({ mode: 'default' });
+
+test.beforeAll(async () => {
+  releasesDirectory = test.info().outputPath('releases');
+  await buildRelease('1');
+  await buildRelease('2');
+});
 
 test('after one visit, any route and its lazy chunks load without the server', async ({ page }, testInfo) => {
   const siteDirectory = testInfo.outputPath('site');
