@@ -53,9 +53,16 @@ const SUBSET_TEXT = Object.values(CODE_POINT_RANGES)
   )
   .join('');
 
+/** The OpenType features that a shaper applies unasked to Latin and Devanagari. */
+const DEFAULT_FEATURES = [
+  'ccmp locl rlig rclt calt clig liga curs dist kern mark mkmk',
+  'nukt akhn rphf rkrf pref blwf abvf half pstf vatu cjct pres abvs blws psts haln abvm blwm',
+].flatMap((tags) => tags.split(' '));
+
 const SUBSET_OPTIONS = {
   targetFormat: 'woff' as const,
   noHinting: true,
+  keepFeatures: DEFAULT_FEATURES,
   // The name records with the copyright, the licence and its URL.
   preserveNameIds: [0, 13, 14],
 };

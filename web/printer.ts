@@ -21,13 +21,17 @@ async function printHtml(html: string): Promise<void> {
 }
 
 export const printer: Printer = {
-  async preparePdf() {
-    // A failed import is repeated, and reported, by createPdf.
-    await import('./pdf/writePdf').catch(() => undefined);
+  async preparePdf(sheet, input) {
+    try {
+      const { shapeAhead } = await import('./pdf');
+      await shapeAhead(await sheet.readScene(input), input.content.language);
+    } catch {
+      // createPdf repeats each of these steps, and reports a failure.
+    }
   },
 
   async createPdf(sheet, input) {
-    const [{ writePdf }, scene] = await Promise.all([import('./pdf/writePdf'), sheet.readScene(input)]);
+    const [{ writePdf }, scene] = await Promise.all([import('./pdf'), sheet.readScene(input)]);
     return writePdf(scene, input.content);
   },
 

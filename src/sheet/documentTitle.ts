@@ -1,5 +1,7 @@
 import type { SheetContent } from './content';
 
-export function getDocumentTitle({ name, title }: Pick<SheetContent, 'name' | 'title'>): string {
+export type DocumentInfo = Pick<SheetContent, 'language' | 'name' | 'title'>;
+
+export function getDocumentTitle({ name, title }: DocumentInfo): string {
   return [name, title].filter(Boolean).join(' – ');
 }

@@ -36,7 +36,8 @@ export interface WordItem {
   text: string;
   x: number;
   baselineY: number;
-  /** The CSS `font` shorthand, with its fallback families. */
+  width: number;
+  /** The CSS `font` shorthand. */
   font: string;
   faceId: string;
   fontSize: number;
@@ -51,4 +52,8 @@ export interface Scene {
   imageUris: string[];
   /** The items of each page, in painting order. */
   pages: SceneItem<number>[][];
+}
+
+export function listWords({ pages }: Scene): WordItem[] {
+  return pages.flat().filter((item) => item.kind === 'word');
 }

@@ -7,6 +7,7 @@ import {
   type PDFDocumentProxy,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import sharp from 'sharp';
 
 const POINTS_PER_INCH = 72;
 const MM_PER_INCH = 25.4;
@@ -159,25 +160,20 @@ export async function readPdf(bytes: Uint8Array): Promise<PdfContent> {
 }
 
 interface CanvasFactory {
-  create(
-    width: number,
-    height: number,
-  ): { canvas: { toBuffer(type: 'image/png'): Buffer }; context: CanvasRenderingContext2D };
+  create(width: number, height: number): { context: CanvasRenderingContext2D };
 }
 
-/** Resolves to one PNG a page, `widthPx` wide. */
-export async function rasterizePdf(bytes: Uint8Array, widthPx: number): Promise<Buffer[]> {
+/** Resolves to a PNG of one page, with `scale` pixels a point. */
+export async function rasterizePdf(bytes: Uint8Array, pageIndex: number, scale: number): Promise<Buffer> {
   const pdf = await openPdf(bytes);
-  const pngs: Buffer[] = [];
-  for (const page of await listPages(pdf)) {
-    const viewport = page.getViewport({ scale: widthPx / page.getViewport({ scale: 1 }).width });
-    const { canvas, context } = (pdf.canvasFactory as CanvasFactory).create(
-      widthPx,
-      Math.round(viewport.height),
-    );
-    await page.render({ canvasContext: context, viewport }).promise;
-    pngs.push(canvas.toBuffer('image/png'));
-  }
+  const page = await pdf.getPage(pageIndex + 1);
+  const viewport = page.getViewport({ scale });
+  const [width, height] = [Math.round(viewport.width), Math.round(viewport.height)];
+  const { context } = (pdf.canvasFactory as CanvasFactory).create(width, height);
+  await page.render({ canvasContext: context, viewport }).promise;
+  const { data } = context.getImageData(0, 0, width, height);
   await pdf.destroy();
-  return pngs;
+  return sharp(data, { raw: { width, height, channels: 4 } })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
 }

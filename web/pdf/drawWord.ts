@@ -10,10 +10,13 @@ function encodeUtf16Hex(text: string): string {
  * Draws a word in the current font and colour. `/ActualText` gives readers its characters in typing order,
  * which the glyphs of a conjunct do not. poppler needs it inside the text object, where `pdf.text` cannot put it.
  */
-export function drawWord(pdf: Pdf, { text, x, baselineY, fontSize }: WordItem): void {
+export function drawWord(pdf: Pdf, { text, x, baselineY, width, fontSize }: WordItem): void {
   const { fontName, hexCodes, positions } = encodeText(pdf, text);
+  const widthEm = positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0) / 1000;
+  // A browser that hints glyph advances can leave a word less room than the font asks for.
+  const scaleX = Math.min(fontSize, width / widthEm).toFixed(2);
   const operators = [
-    `BT /${fontName} 1 Tf ${fontSize} 0 0 ${-fontSize} ${x.toFixed(2)} ${baselineY.toFixed(2)} Tm`,
+    `BT /${fontName} 1 Tf ${scaleX} 0 0 ${-fontSize} ${x.toFixed(2)} ${baselineY.toFixed(2)} Tm`,
     `/Span <</ActualText ${encodeUtf16Hex(text)}>> BDC [`,
   ];
   for (const [index, { xAdvance, xOffset, yOffset, advanceWidth }] of positions.entries()) {

@@ -1,8 +1,14 @@
 import { toBytes } from 'pdfkit/output';
-import type { SheetContent } from '../../src/sheet/content';
-import { getDocumentTitle } from '../../src/sheet/documentTitle';
+import { getDocumentTitle, type DocumentInfo } from '../../src/sheet/documentTitle';
 import { SVG_URI_PREFIX } from '../../src/sheet/page/drawing/parseSvg';
-import { PAGE_HEIGHT_PX, PAGE_WIDTH_PX, type Rect, type Scene, type SceneItem } from '../../src/sheet/scene';
+import {
+  listWords,
+  PAGE_HEIGHT_PX,
+  PAGE_WIDTH_PX,
+  type Rect,
+  type Scene,
+  type SceneItem,
+} from '../../src/sheet/scene';
 import { drawWord } from './drawWord';
 import { createDocument, drawForm, registerFont, type Form, type Pdf } from './pdfkitInternals';
 import { recordSvg } from './recordSvg';
@@ -44,13 +50,13 @@ function drawItem(pdf: Pdf, item: SceneItem<number>, imagePainters: ImagePainter
   pdf.restore();
 }
 
-export async function writePdf({ pages, imageUris }: Scene, content: SheetContent): Promise<Uint8Array> {
+export async function writePdf(scene: Scene, content: DocumentInfo): Promise<Uint8Array> {
   const pdf = createDocument(getDocumentTitle(content), content.language);
-  const faceIds = new Set(pages.flat().flatMap((item) => (item.kind === 'word' ? [item.faceId] : [])));
+  const faceIds = new Set(listWords(scene).map((word) => word.faceId));
   for (const faceId of faceIds) registerFont(pdf, faceId, await loadShapingFont(faceId, content.language));
-  const imagePainters = imageUris.map((uri) => createImagePainter(pdf, uri));
+  const imagePainters = scene.imageUris.map((uri) => createImagePainter(pdf, uri));
 
-  for (const items of pages) {
+  for (const items of scene.pages) {
     pdf.addPage().scale(pdf.page.width / PAGE_WIDTH_PX, pdf.page.height / PAGE_HEIGHT_PX);
     for (const item of items) drawItem(pdf, item, imagePainters);
   }

@@ -2,6 +2,7 @@
 import { getDesign } from '../../designs/catalogue';
 import { FACES, listFaces } from '../../designs/fonts';
 import type { Picture, SheetContent } from '../content';
+import { decodeDataUri } from '../dataUri';
 import type { Assets, PageInput, PictureReference } from '../protocol';
 
 const dataUrisById = new Map<string, string>();
@@ -9,7 +10,7 @@ const dataUrisById = new Map<string, string>();
 async function storeAsset(assetId: string, dataUri: string): Promise<void> {
   const face = FACES.find(({ id }) => id === assetId);
   if (face) {
-    const fontFace = new FontFace(face.family, `url(${dataUri})`, { weight: String(face.weight) });
+    const fontFace = new FontFace(face.family, decodeDataUri(dataUri), { weight: String(face.weight) });
     document.fonts.add(await fontFace.load());
   }
   dataUrisById.set(assetId, dataUri);

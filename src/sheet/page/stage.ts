@@ -4,6 +4,7 @@ import type { Design } from '../../designs/design';
 import type { FitResult } from '../content';
 import { SHEET_CSS } from '../markup';
 import type { PageInput } from '../protocol';
+import type { Scene } from '../scene';
 import { resolveContent } from './assets';
 import { deferDrawings } from './deferredDrawings';
 import { layOutPages } from './layout';
@@ -13,6 +14,8 @@ export interface FittedPages {
   fit: FitResult;
   /** Attached to the stage, with their images loaded, until the next layout replaces them. */
   pages: [HTMLElement, ...HTMLElement[]];
+  /** Set when it is first requested. */
+  scene?: Scene;
 }
 
 const stageHost = document.body.appendChild(document.createElement('div'));

@@ -1,6 +1,5 @@
 // The visible preview: copies of the fitted pages, scaled by a transform so that their layout never changes.
-import type { SheetContent } from '../content';
-import { getDocumentTitle } from '../documentTitle';
+import { getDocumentTitle, type DocumentInfo } from '../documentTitle';
 import { SHEET_CSS } from '../markup';
 import { PAGE_HEIGHT_PX, PAGE_WIDTH_PX } from '../scene';
 import { cloneWithVectorDrawings } from './deferredDrawings';
@@ -17,7 +16,7 @@ const VIEWER_CSS = /* CSS */ `
 .viewer:focus-visible { outline-offset: -2px; }
 .page canvas { display: block; flex: none; }
 .viewer-extent { overflow: hidden; }
-.viewer-list { width: ${LIST_WIDTH_PX}px; padding-top: ${MARGIN_PX}px; transform-origin: 0 0; }
+.viewer-list { width: ${LIST_WIDTH_PX}px; padding-top: ${MARGIN_PX}px; transform-origin: 0 0; pointer-events: none; }
 .viewer-list > .page { margin: 0 ${MARGIN_PX}px ${MARGIN_PX}px; box-shadow: 0 2px 12px #0004; }`;
 
 function appendBox(parent: HTMLElement, className: string): HTMLElement {
@@ -28,6 +27,7 @@ document.head.appendChild(document.createElement('style')).textContent = SHEET_C
 const viewer = appendBox(document.body, 'viewer');
 /** Has the list's scaled size, since a transform does not change the scrollable area. */
 const extent = appendBox(viewer, 'viewer-extent');
+/** Not a touch target: a pinch would end when its target is replaced. */
 const pageList = appendBox(extent, 'viewer-list');
 let zoom = 1;
 /** Set while the drawings are canvases, which appear much sooner than SVG images but blur when enlarged. */
@@ -67,10 +67,7 @@ export function zoomBy(
   viewer.scrollTo((scrollLeft + center.x) * ratio - center.x, (scrollTop + center.y) * ratio - center.y);
 }
 
-export function showPages(
-  pages: HTMLElement[],
-  content: Pick<SheetContent, 'language' | 'name' | 'title'>,
-): void {
+export function showPages(pages: HTMLElement[], content: DocumentInfo): void {
   document.documentElement.lang = content.language;
   document.title = `${getDocumentTitle(content)} (A4)`;
   viewer.tabIndex = 0;

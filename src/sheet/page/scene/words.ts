@@ -60,6 +60,7 @@ export function readWords(node: Text, style: CSSStyleDeclaration, origin: DOMRec
       text,
       x: rect.x - origin.x,
       baselineY: rect.y - origin.y + ascent,
+      width: rect.width,
       font,
       faceId,
       fontSize: parseFloat(fontSize),
