@@ -10,7 +10,10 @@ BACKDROP_CENTER_COLOR = (214, 222, 231)
 BACKDROP_EDGE_COLOR = (160, 175, 195)
 # (x, y) as fractions of the width and height.
 BACKDROP_CENTER = (0.5, 0.4)
-BLUR_FUSION_KERNEL_SIZES = (61, 7)
+# Local mean colors are computed on every second row and column.
+COLOR_STRIDE = 2
+COARSE_KERNEL_SIZE = 31
+FINE_KERNEL_SIZE = 3
 EPSILON = 1e-5
 
 
@@ -25,24 +28,45 @@ def create_backdrop(size: tuple[int, int]) -> ByteImage:
 
 def composite_person(image: ByteImage, alpha: FloatArray, backdrop: ByteImage) -> ByteImage:
     """Blend `image` onto the bottom rows of `backdrop`. Opaque pixels are copied unchanged."""
-    foreground = cv2.convertScaleAbs(_estimate_foreground(image, alpha), alpha=255)
+    foreground = _remove_background_color(image, alpha)
     portrait = backdrop.copy()
     rows = slice(-len(image), None)
     portrait[rows] = cv2.blendLinear(foreground, backdrop[rows], alpha, 1 - alpha)
     return portrait
 
 
-def _estimate_foreground(image: ByteImage, alpha: FloatArray) -> FloatArray:
+def _remove_background_color(image: ByteImage, alpha: FloatArray) -> ByteImage:
     """Remove the old background's color from translucent pixels (Forte and Pitie's blur fusion)."""
-    pixels = foreground = background = convert_to_float(image)
+    rows, columns = np.nonzero((alpha > 0) & (alpha < 1))
+    subsampled = np.s_[::COLOR_STRIDE, ::COLOR_STRIDE]
+    foreground, background = (
+        colors[rows // COLOR_STRIDE, columns // COLOR_STRIDE]
+        for colors in _estimate_local_colors(convert_to_float(image[subsampled]), alpha[subsampled])
+    )
+    pixels = convert_to_float(image[rows, columns])
+    opacity = alpha[rows, columns, np.newaxis]
+    result = image.copy()
+    result[rows, columns] = np.rint(
+        255 * _refine_foreground(pixels, opacity, foreground, background)
+    )
+    return result
+
+
+def _estimate_local_colors(pixels: FloatArray, alpha: FloatArray) -> tuple[FloatArray, FloatArray]:
+    """Return the mean foreground and background colors around each pixel."""
     opacity = cv2.merge([alpha] * 3)
-    transparency = 1 - opacity
-    for kernel_size in BLUR_FUSION_KERNEL_SIZES:
-        foreground = _compute_local_mean(foreground, opacity, kernel_size)
-        background = _compute_local_mean(background, transparency, kernel_size)
-        residual = pixels - opacity * foreground - transparency * background
-        foreground = np.clip(foreground + opacity * residual, 0, 1)
-    return foreground
+    foreground = _compute_local_mean(pixels, opacity, COARSE_KERNEL_SIZE)
+    background = _compute_local_mean(pixels, 1 - opacity, COARSE_KERNEL_SIZE)
+    foreground = _refine_foreground(pixels, opacity, foreground, background)
+    return _compute_local_mean(foreground, opacity, FINE_KERNEL_SIZE), background
+
+
+def _refine_foreground(
+    pixels: FloatArray, opacity: FloatArray, foreground: FloatArray, background: FloatArray
+) -> FloatArray:
+    residual = pixels - opacity * foreground - (1 - opacity) * background
+    refined: FloatArray = np.clip(foreground + opacity * residual, 0, 1)
+    return refined
 
 
 def _compute_local_mean(values: FloatArray, weights: FloatArray, kernel_size: int) -> FloatArray:
