@@ -221,7 +221,6 @@ export const SIMPLE_DESIGNS: Design[] = [
     rowStyle: 'colon',
     photoShape: 'rectangle',
     divider: 'diamondDivider',
-    bullet: 'diamondBullet',
     isLowInk: false,
   },
   {
