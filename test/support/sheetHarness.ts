@@ -67,14 +67,16 @@ export async function openFrozenHtml(browser: Browser, html: string): Promise<Pa
   return page;
 }
 
+const printPagesByBrowser = new WeakMap<Browser, Page>();
+
 /** Prints `html` on paper of the given size in points, with the print dialog's "backgrounds" option off. */
 export async function printFrozenHtml(
   browser: Browser,
   html: string,
   paper = { width: 595, height: 842 },
 ): Promise<Buffer> {
-  const page = await openFrozenHtml(browser, html);
-  const pdf = await page.pdf({ width: `${paper.width / 72}in`, height: `${paper.height / 72}in` });
-  await page.close();
-  return pdf;
+  const page = printPagesByBrowser.get(browser) ?? (await openFrozenHtml(browser, ''));
+  printPagesByBrowser.set(browser, page);
+  await page.setContent(html);
+  return page.pdf({ width: `${paper.width / 72}in`, height: `${paper.height / 72}in` });
 }

@@ -17,7 +17,7 @@ export function drawWord(pdf: Pdf, { text, x, baselineY, width, fontSize }: Word
   const scaleX = Math.min(fontSize, width / widthEm).toFixed(2);
   const operators = [
     `BT /${fontName} 1 Tf ${scaleX} 0 0 ${-fontSize} ${x.toFixed(2)} ${baselineY.toFixed(2)} Tm`,
-    `/Span <</ActualText ${encodeUtf16Hex(text)}>> BDC [`,
+    `/Span <</ActualText ${encodeUtf16Hex(`${text} `)}>> BDC [`,
   ];
   for (const [index, { xAdvance, xOffset, yOffset, advanceWidth }] of positions.entries()) {
     const glyph = `<${hexCodes[index]}>`;
@@ -27,5 +27,7 @@ export function drawWord(pdf: Pdf, { text, x, baselineY, width, fontSize }: Word
     operators.push(yOffset === 0 ? glyph : `] TJ ${yOffset / 1000} Ts ${glyph} Tj 0 Ts [`);
     if (kerning !== 0) operators.push(String(kerning));
   }
-  pdf.addContent(`${operators.join(' ')} ] TJ EMC ET`);
+  // The span includes a space, because PDFium infers none after a zero-width mark.
+  const [spaceCode] = encodeText(pdf, ' ').hexCodes;
+  pdf.addContent(`${operators.join(' ')} <${spaceCode}> ] TJ EMC ET`);
 }
