@@ -57,7 +57,7 @@ function forbidPackages(files, patterns) {
 }
 
 module.exports = [
-  { ignores: ['**/dist/', '**/generated/', '**/.expo/', 'output/', 'server/'] },
+  { ignores: ['**/dist/', '**/dist-test/', '**/generated/', '**/.expo/', 'output/', 'server/'] },
   ...expoConfig,
   { rules: { 'import/no-restricted-paths': ['error', { zones }] } },
   {

@@ -16,7 +16,13 @@ export default defineConfig({
     {
       name: 'app',
       testDir: 'test/app',
-      use: { viewport: { width: 360, height: 640 }, locale: 'mr-IN', hasTouch: true },
+      use: {
+        viewport: { width: 360, height: 640 },
+        locale: 'mr-IN',
+        hasTouch: true,
+        serviceWorkers: 'block',
+        actionTimeout: 20_000,
+      },
     },
     { name: 'readers', testDir: 'test/readers' },
   ],

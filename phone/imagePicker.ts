@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import ImageCropPicker from 'react-native-image-crop-picker';
 import { PHOTO_HEIGHT_PX, PHOTO_WIDTH_PX } from '../src/biodata/limits';
 import type { CropLabels, ImagePicker, PickResult } from '../src/host';
+import { LIGHT_COLORS } from '../src/ui/colors';
 import { assertFreeSpace } from './diskSpace';
 import { getErrorCode } from './errorCode';
 import { deleteIfExists } from './fileSystem';
@@ -52,9 +53,9 @@ async function cropImage(jpeg: Uint8Array, labels: CropLabels): Promise<Uint8Arr
       cropperToolbarTitle: labels.title,
       cropperChooseText: labels.done,
       cropperCancelText: labels.cancel,
-      cropperToolbarColor: '#00594F',
-      cropperToolbarWidgetColor: '#FFFFFF',
-      cropperActiveWidgetColor: '#F2C75C',
+      cropperToolbarColor: LIGHT_COLORS.appBar,
+      cropperToolbarWidgetColor: LIGHT_COLORS.onAppBar,
+      cropperActiveWidgetColor: LIGHT_COLORS.gold,
       cropperStatusBarLight: false,
     });
     return (await consumePickerOutput(path)).bytes;

@@ -119,6 +119,8 @@ export interface SheetFrameProps {
 export interface Device {
   /** The ISO 639-1 code of the device's first language. */
   getLanguageCode(): string | undefined;
+  /** Tells a browser's screen reader which language the interface is in. */
+  declareLanguage?(languageCode: string): void;
   /** Returns a random UUID. */
   createId(): string;
   /** Calls `listener` with the current state and on each change. `false` means certainly offline. */

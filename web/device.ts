@@ -4,6 +4,10 @@ import { listenTo } from './listenTo';
 export const device: Device = {
   getLanguageCode: () => navigator.language.split('-')[0],
 
+  declareLanguage(languageCode) {
+    document.documentElement.lang = languageCode;
+  },
+
   createId: () => crypto.randomUUID(),
 
   watchOnline(listener) {

@@ -5,7 +5,7 @@ export const OMISSIONS = ['contact', 'income', 'photo'] as const;
 export type Omission = (typeof OMISSIONS)[number];
 
 const INCOME_LABEL =
-  /उत्पन्न|पगार|वेतन|मिळकत|पॅकेज|पैकेज|सैलरी|तनख्वाह|आमदनी|(?:^|\s)आय(?:$|\s)|income|salary|package|\bctc\b/i;
+  /उत्पन्न|पगार|वेतन|मिळकत|पॅकेज|पैकेज|सैलरी|तनख्वाह|आमदनी|(?:^|(?:की|वार्षिक|मासिक) )आय(?=$|[ :-]+[₹र0-9०-९])|income|salary|package|\bctc\b/i;
 const CONTACT_LABEL =
   /पत्ता|(?:^|\s)पता(?:$|\s)|मोबा[ईइ]ल|फोन|फ़ोन|संपर्क|भ्रमणध्वनी|ई-?मेल|address|mobile|phone|contact|whatsapp|e-?mail/i;
 
@@ -19,6 +19,30 @@ const TEN_DIGITS = [[10], [5, 5], [3, 3, 4], [4, 3, 3], [2, 4, 4], [2, 2, 2, 2, 
 const PHONE_IN_TEXT = new RegExp(`${PHONE_PREFIX}${COUNTRY_CODE}(?:${TEN_DIGITS})(?![0-9०-९])`, 'gi');
 const EMAIL_IN_TEXT = /[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+/g;
 
+const PERIOD =
+  /(?:वार्षिक|मासिक|दरमहा|प्रतिमाह|प्रति (?:माह|महिना|वर्ष)|सालाना|annual(?:ly)?|monthly|(?:per|a) (?:month|year|annum)|p\.[am]\.?)/
+    .source;
+const CURRENCY = /(?:₹|रुपये|रु\.?|\brs\.?|\binr)/.source;
+const AMOUNT =
+  /[0-9०-९](?:[0-9०-९,.]{0,14}[0-9०-९])?(?: ?(?:लाख|हजार|हज़ार|lakhs?|lacs?|k\b))?(?: ?(?:रुपये|रु\.|\/-))?/
+    .source;
+const MONEY = `(?:${CURRENCY} ?)?${AMOUNT}`;
+/** An amount after a word for income, or with a period such as "a year". */
+const INCOME_IN_TEXT = new RegExp(
+  [
+    `(?:${PERIOD} ?)?(?:${INCOME_LABEL.source})[ :-]{0,4}(?:${PERIOD} )?${MONEY}(?: ?lpa)?(?: ${PERIOD})?`,
+    `${MONEY} ?(?:lpa\\b|${PERIOD})`,
+    `${PERIOD} ${MONEY}`,
+  ].join('|'),
+  'gi',
+);
+
+const TEXT_PATTERNS: Record<Omission, RegExp[]> = {
+  contact: [EMAIL_IN_TEXT, PHONE_IN_TEXT],
+  income: [INCOME_IN_TEXT],
+  photo: [],
+};
+
 export function isFieldOmitted(field: Field, omissions: readonly Omission[]): boolean {
   const label = field.label ?? '';
   if (omissions.includes('contact') && (field.section === 'contact' || CONTACT_LABEL.test(label)))
@@ -26,20 +50,22 @@ export function isFieldOmitted(field: Field, omissions: readonly Omission[]): bo
   return omissions.includes('income') && (field.key === 'income' || INCOME_LABEL.test(label));
 }
 
-function removeContactsFromLine(line: string): string {
-  const remainder = line.replace(EMAIL_IN_TEXT, '').replace(PHONE_IN_TEXT, '');
+function removeMatches(line: string, patterns: readonly RegExp[]): string {
+  const remainder = patterns.reduce((text, pattern) => text.replace(pattern, ''), line);
   if (remainder === line) return line;
   return remainder
     .replace(/\([ ,/]*\)/g, '')
+    .replace(/[ ,]+(?=[,)])/g, '')
     .replace(/ {2,}/g, ' ')
     .replace(/^[ ,:;/-]+|[ ,:;/-]+$/g, '');
 }
 
-/** Removes phone numbers and email addresses, which families often type after a relative's name. */
-export function removeContacts(text: string): string {
+/** Removes what families type inside other rows: a relative's phone or email, or a salary after a job. */
+export function removeOmittedText(text: string, omissions: readonly Omission[]): string {
+  const patterns = omissions.flatMap((omission) => TEXT_PATTERNS[omission]);
   return text
     .split('\n')
-    .map(removeContactsFromLine)
+    .map((line) => removeMatches(line, patterns))
     .filter((line) => line !== '')
     .join('\n');
 }

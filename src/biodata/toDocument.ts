@@ -4,7 +4,7 @@ import type { BiodataDocument, DocumentRow, Emblem } from './document';
 import { getFieldLabel } from './fields';
 import { formatValue } from './formatValue';
 import { SECTIONS, type Biodata, type Field } from './model';
-import { isFieldOmitted, removeContacts, type Omission } from './omissions';
+import { isFieldOmitted, removeOmittedText, type Omission } from './omissions';
 import { getActivePhotoUri } from './photoUris';
 import { normalizeText } from './text';
 
@@ -38,8 +38,7 @@ export function toDocument(
   const nameField = visibleFields.find((field) => field.key === 'name');
 
   function toPrintedText(text: string): string {
-    const normalized = normalizeText(text);
-    return omissions.includes('contact') ? removeContacts(normalized) : normalized;
+    return removeOmittedText(normalizeText(text), omissions);
   }
 
   function toRow(field: Field): DocumentRow {

@@ -1,3 +1,5 @@
 import { createLazyRoute } from '../screens/app/createLazyRoute';
 
-export default createLazyRoute(() => import('../screens/paste/PasteReviewScreen'));
+export default createLazyRoute(
+  async () => (await import('../screens/paste/PasteReviewScreen')).PasteReviewScreen,
+);

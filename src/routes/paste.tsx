@@ -1,3 +1,3 @@
 import { createLazyRoute } from '../screens/app/createLazyRoute';
 
-export default createLazyRoute(() => import('../screens/paste/PasteScreen'));
+export default createLazyRoute(async () => (await import('../screens/paste/PasteScreen')).PasteScreen);

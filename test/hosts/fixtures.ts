@@ -2,7 +2,7 @@ import { test as base } from '@playwright/test';
 import { build } from 'esbuild';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { serveDirectory } from './serveDirectory';
+import { serveDirectory } from '../support/serveDirectory';
 
 const PAGE_HTML = `<!doctype html>
 <html lang="mr">

@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { writeServiceWorker } from '../../scripts/writeServiceWorker';
-import { serveDirectory } from './serveDirectory';
+import { serveDirectory } from '../support/serveDirectory';
 
 type Version = '1' | '2';
 

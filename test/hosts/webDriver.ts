@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import type { HostDriver } from '../contract/hostContract';
+import { overrideOnline } from '../support/network';
 
 export async function createWebDriver(page: Page): Promise<HostDriver> {
   const downloads: { name: string; bytes: Uint8Array }[] = [];
@@ -42,16 +43,7 @@ export async function createWebDriver(page: Page): Promise<HostDriver> {
         quotaSize: 1,
       });
     },
-    async setOnline(isOnline) {
-      // Unlike `setOffline(false)`, this also overrides a machine that has no network interface.
-      await devTools.send('Network.overrideNetworkState', {
-        offline: !isOnline,
-        connectionType: 'wifi',
-        latency: 1,
-        downloadThroughput: -1,
-        uploadThroughput: -1,
-      });
-    },
+    setOnline: (isOnline) => overrideOnline(devTools, isOnline),
     async suspendApp() {
       await page.evaluate(() => window.dispatchEvent(new PageTransitionEvent('pagehide')));
     },

@@ -1,14 +1,16 @@
+import { DARK_COLORS, LIGHT_COLORS } from '../../src/ui/colors';
+
+function declareColors(colors: typeof LIGHT_COLORS): string {
+  return `.crop-dialog {
+    --app-bar: ${colors.appBar}; --primary: ${colors.primary}; --on-primary: ${colors.onPrimary};
+    --primary-container: ${colors.primaryContainer}; --background: ${colors.background};
+    --text: ${colors.onSurface}; --secondary-text: ${colors.onSurfaceVariant};
+  }`;
+}
+
 export const CROP_DIALOG_CSS = `
-.crop-dialog {
-  --app-bar: #00594F; --primary: #00695C; --on-primary: #FFFFFF; --primary-container: #D5F0EA;
-  --background: #FFFFFF; --text: #16201E; --secondary-text: #4A5754;
-}
-@media (prefers-color-scheme: dark) {
-  .crop-dialog {
-    --app-bar: #12302C; --primary: #7FD6C6; --on-primary: #00382F; --primary-container: #0B4A41;
-    --background: #101615; --text: #E3EAE8; --secondary-text: #B4C2BE;
-  }
-}
+${declareColors(LIGHT_COLORS)}
+@media (prefers-color-scheme: dark) { ${declareColors(DARK_COLORS)} }
 .crop-dialog[open] {
   display: grid;
   grid-template: auto minmax(200px, 1fr) auto / 100%;

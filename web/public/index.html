@@ -1,5 +1,6 @@
 <!doctype html>
-<html lang="%LANG_ISO_CODE%">
+<!-- The browser's translator would send the family's details to its server. -->
+<html lang="%LANG_ISO_CODE%" translate="no">
   <head>
     <meta charset="utf-8" />
     <meta
@@ -30,6 +31,10 @@
       }
       #root {
         display: flex;
+      }
+      /* Multi-line inputs grow with their text, as they do on a phone. */
+      textarea {
+        field-sizing: content;
       }
       /* The splash screen, until React renders. */
       #root:empty {

@@ -4,9 +4,9 @@ export const HOME = {
   title: { mr: 'माझे बायोडाटा', hi: 'मेरे बायोडाटा', en: 'My Biodatas' },
   emptyTitle: { mr: 'अजून एकही बायोडाटा नाही', hi: 'अभी कोई बायोडाटा नहीं है', en: 'No biodata yet' },
   emptyBody: {
-    mr: 'नोंदणी नको, इंटरनेट नको. माहिती फक्त तुमच्याकडेच राहते.',
-    hi: 'न पंजीकरण, न इंटरनेट। जानकारी सिर्फ़ आपके पास रहती है।',
-    en: 'No sign-up, no internet. The details stay with you alone.',
+    mr: 'नोंदणी नको, इंटरनेट नको.\nमाहिती फक्त तुमच्याकडेच राहते.',
+    hi: 'न पंजीकरण, न इंटरनेट।\nजानकारी सिर्फ़ आपके पास रहती है।',
+    en: 'No sign-up, no internet.\nThe details stay with you alone.',
   },
   create: { mr: 'नवीन बायोडाटा बनवा', hi: 'नया बायोडाटा बनाएँ', en: 'Create a biodata' },
   paste: { mr: 'जुना बायोडाटा पेस्ट करा', hi: 'पुराना बायोडाटा पेस्ट करें', en: 'Paste an old biodata' },

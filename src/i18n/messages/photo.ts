@@ -10,7 +10,6 @@ export const PHOTO = {
   pick: { mr: 'गॅलरीतून फोटो निवडा', hi: 'गैलरी से फ़ोटो चुनें', en: 'Choose from the gallery' },
   replace: { mr: 'दुसरा फोटो', hi: 'दूसरा फ़ोटो', en: 'Change' },
   recrop: { mr: 'पुन्हा कापा', hi: 'फिर काटें', en: 'Crop again' },
-  remove: { mr: 'फोटो काढून टाका', hi: 'फ़ोटो हटाएँ', en: 'Remove' },
   removeTitle: {
     mr: 'बायोडाटावरील फोटो काढून टाकायचा?',
     hi: 'बायोडाटा से फ़ोटो हटाएँ?',

@@ -1,3 +1,5 @@
 import { createLazyRoute } from '../../screens/app/createLazyRoute';
 
-export default createLazyRoute(() => import('../../screens/englishCopy/EnglishCopyScreen'));
+export default createLazyRoute(
+  async () => (await import('../../screens/englishCopy/EnglishCopyScreen')).EnglishCopyScreen,
+);

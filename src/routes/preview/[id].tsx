@@ -1,3 +1,3 @@
 import { createLazyRoute } from '../../screens/app/createLazyRoute';
 
-export default createLazyRoute(() => import('../../screens/preview/PreviewScreen'));
+export default createLazyRoute(async () => (await import('../../screens/biodataScreens')).PreviewScreen);

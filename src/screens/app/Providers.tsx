@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { Provider as StoreProvider } from 'react-redux';
@@ -13,6 +13,7 @@ function LanguageProvider({ children }: { children: ReactNode }): ReactElement {
   const { device } = useHost();
   const language =
     useAppSelector((state) => state.settings.appLanguage) ?? resolveLanguage(device.getLanguageCode());
+  useEffect(() => device.declareLanguage?.(language), [device, language]);
   return <LanguageContext value={language}>{children}</LanguageContext>;
 }
 

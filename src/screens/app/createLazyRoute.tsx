@@ -1,27 +1,25 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { LoadingOverlay } from '../../ui/Spinner';
 
-type ScreenModule = { default: ComponentType };
-
 /**
  * Returns a route that loads its screen on first use. `React.lazy` would keep a failed import for good,
  * and Suspense holds its fallback for 300 ms however quickly the screen loads.
  */
-export function createLazyRoute(importScreen: () => Promise<ScreenModule>): ComponentType {
-  let cachedModule: ScreenModule | undefined;
+export function createLazyRoute(importScreen: () => Promise<ComponentType>): ComponentType {
+  let cachedScreen: ReactElement | undefined;
 
   return function LazyRoute(): ReactElement {
-    const [screenModule, setScreenModule] = useState(cachedModule);
+    const [screen, setScreen] = useState(cachedScreen);
     const [importError, setImportError] = useState<unknown>();
 
     useEffect(() => {
-      importScreen().then((imported) => {
-        cachedModule ??= imported;
-        setScreenModule(cachedModule);
+      importScreen().then((Screen) => {
+        cachedScreen ??= <Screen />;
+        setScreen(cachedScreen);
       }, setImportError);
     }, []);
 
     if (importError) throw importError;
-    return screenModule ? <screenModule.default /> : <LoadingOverlay />;
+    return screen ?? <LoadingOverlay />;
   };
 }

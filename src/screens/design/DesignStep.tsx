@@ -80,7 +80,7 @@ function DesignGallery(): ReactElement {
 }
 
 /** A tab stays mounted after it is left, so the gallery is dropped then, or it would redraw on each keystroke. */
-export default function DesignStep(): ReactElement | null {
+export function DesignStep(): ReactElement | null {
   return useIsFocused() ? <DesignGallery /> : null;
 }
 

@@ -57,7 +57,7 @@ function EditorFrame({ step, children }: { step: Step; children: ReactNode }): R
 }
 
 /** The four steps as tabs. The system's Back returns through the steps that were visited. */
-export default function EditorLayout(): ReactElement {
+export function EditorLayout(): ReactElement {
   const sceneStyle = { backgroundColor: useColors().background };
   return (
     <BiodataScope>

@@ -92,7 +92,7 @@ function EnglishCopy(): ReactElement {
   );
 }
 
-export default function EnglishCopyScreen(): ReactElement {
+export function EnglishCopyScreen(): ReactElement {
   return (
     <BiodataScope>
       <EnglishCopy />

@@ -40,7 +40,7 @@ export const FieldHeader = memo(function FieldHeader({
         onLongPress={() => openFieldMenu(fieldId)}
         style={styles.label}
       >
-        <Text variant="label" selectable={false} style={isHidden && styles.hiddenLabel}>
+        <Text variant="label" selectable={false} color={isHidden ? 'onSurfaceVariant' : 'onSurface'}>
           {label}
         </Text>
       </Pressable>
@@ -78,7 +78,6 @@ export const FieldHeader = memo(function FieldHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-end', paddingLeft: GUTTER, paddingRight: 6 },
   label: { flex: 1, justifyContent: 'flex-end', minHeight: MIN_TARGET_SIZE, paddingBottom: 2 },
-  hiddenLabel: { textDecorationLine: 'line-through' },
   handle: {
     alignItems: 'center',
     justifyContent: 'center',

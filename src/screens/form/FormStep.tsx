@@ -10,7 +10,7 @@ import { FormIntroduction } from './FormIntroduction';
 import { FormSection } from './FormSection';
 import { UndoNotice, type RemovedField } from './UndoNotice';
 
-export default function FormStep(): ReactElement {
+export function FormStep(): ReactElement {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const contentRef = useRef<View>(null);
   const [menuFieldId, setMenuFieldId] = useState<string | null>(null);

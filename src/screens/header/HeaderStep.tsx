@@ -16,7 +16,7 @@ import { useBiodata, useEditDispatch } from '../shared/BiodataScope';
 import { getProblemMessage } from '../shared/problemMessage';
 import { HeaderImageGrid } from './HeaderImageGrid';
 
-export default function HeaderStep(): ReactElement {
+export function HeaderStep(): ReactElement {
   const translate = useTranslate();
   const dispatchEdit = useEditDispatch();
   const language = useBiodata((biodata) => biodata.language);

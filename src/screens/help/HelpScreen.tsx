@@ -12,7 +12,7 @@ import { useTranslate } from '../../ui/translation';
 import { useHost } from '../shared/appContext';
 import { useTaskRunner } from '../shared/useTaskRunner';
 
-export default function HelpScreen(): ReactElement {
+export function HelpScreen(): ReactElement {
   const translate = useTranslate();
   const { device, feedbackEmail } = useHost();
   const { runTask } = useTaskRunner();

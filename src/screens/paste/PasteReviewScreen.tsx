@@ -52,7 +52,7 @@ function listUnderstoodIds(biodata: Biodata | null): string[] {
   );
 }
 
-export default function PasteReviewScreen(): ReactElement | null {
+export function PasteReviewScreen(): ReactElement | null {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
   const { runningTask, runTask } = useTaskRunner();

@@ -15,7 +15,7 @@ import { useTranslate } from '../../ui/translation';
 import { useAppDispatch, useAppSelector, useHost } from '../shared/appContext';
 import { toPastedBiodata } from './toPastedBiodata';
 
-export default function PasteScreen(): ReactElement {
+export function PasteScreen(): ReactElement {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
   const { device } = useHost();

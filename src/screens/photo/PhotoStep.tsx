@@ -19,7 +19,7 @@ import { useTaskRunner } from '../shared/useTaskRunner';
 import { PhotoChoice } from './PhotoChoice';
 import { StudioPanel } from './StudioPanel';
 
-export default function PhotoStep(): ReactElement {
+export function PhotoStep(): ReactElement {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
   const { imagePicker, photos } = useHost();
@@ -70,7 +70,7 @@ export default function PhotoStep(): ReactElement {
               style={styles.photo}
             />
           )}
-          <View style={styles.besidePhoto}>
+          <View style={[styles.besidePhoto, Boolean(photo?.studioUri) && styles.belowChoice]}>
             {photo ? (
               <>
                 <Button {...pickProps} mode="text" label={translate(PHOTO.replace)} />
@@ -85,7 +85,7 @@ export default function PhotoStep(): ReactElement {
                   testID="remove-photo"
                   mode="text"
                   icon={TrashIcon}
-                  label={translate(PHOTO.remove)}
+                  label={translate(COMMON.delete)}
                   onPress={() => setIsConfirmingRemoval(true)}
                 />
               </>
@@ -112,5 +112,6 @@ export default function PhotoStep(): ReactElement {
 const styles = StyleSheet.create({
   photoRow: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   photo: { width: '48%', maxWidth: 220 },
+  belowChoice: { flexDirection: 'row', flexWrap: 'wrap' },
   besidePhoto: { flex: 1, alignItems: 'flex-start' },
 });

@@ -80,7 +80,7 @@ function Preview(): ReactElement {
   );
 }
 
-export default function PreviewScreen(): ReactElement {
+export function PreviewScreen(): ReactElement {
   return (
     <BiodataScope>
       <Preview />

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createCustomField } from '../../../src/biodata/fields';
-import { removeContacts } from '../../../src/biodata/omissions';
+import { removeOmittedText } from '../../../src/biodata/omissions';
 import { toDocument } from '../../../src/biodata/toDocument';
 import { listDevanagariTexts, toEnglishBiodata } from '../../../src/biodata/typedTexts';
 import { createSampleBiodata, SAMPLE_NAME, SAMPLE_TODAY, updateField } from '../../support/sampleBiodata';
@@ -73,8 +73,12 @@ test.each([
   ['विलास सरवदे (मो. ९८७६५ ४३२१०)', 'विलास सरवदे'],
   ['Vilas, +91-98765-43210, vilas@example.com\nPune', 'Vilas\nPune'],
   ['B.E. 2016-2020 85%, ₹ 12,00,000', 'B.E. 2016-2020 85%, ₹ 12,00,000'],
-])('without contacts, %j is %j', (text, expected) => {
-  expect(removeContacts(text)).toBe(expected);
+  ['लिपिक (मासिक पगार ₹ ४५,०००)', 'लिपिक'],
+  ['अशोक कांबळे\nवार्षिक उत्पन्न : 5 लाख', 'अशोक कांबळे'],
+  ['Engineer, 12 LPA, Pune', 'Engineer, Pune'],
+  ['आय टी आय २०१५', 'आय टी आय २०१५'],
+])('without contacts and income, %j is %j', (text, expected) => {
+  expect(removeOmittedText(text, ['contact', 'income'])).toBe(expected);
 });
 
 test('respelling every listed text leaves no Devanagari in an English copy', () => {

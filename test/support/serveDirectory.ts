@@ -5,7 +5,7 @@ import sirv from 'sirv';
 
 /** Serves the current contents of `directory` on a free loopback port. */
 export async function serveDirectory(directory: string) {
-  const server = createServer(sirv(directory, { dev: true })).listen(0, '127.0.0.1');
+  const server = createServer(sirv(directory, { dev: true, single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

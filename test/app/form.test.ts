@@ -1,0 +1,89 @@
+import { createSampleBiodata, SAMPLE_NAME } from '../support/sampleBiodata';
+import { expect, test } from './fixtures';
+
+test.beforeEach(({ app }) => app.openApp('/edit/sample/form', createSampleBiodata()));
+
+const getLabels = (page) => page.locator('[data-testid^="label-"]');
+
+test('the birth date stays as typed and is echoed with the age', async ({ app }) => {
+  await app.getElement('field-birthDate').fill('०१');
+  await expect(app.getElement('printed-birthDate')).toHaveText(/^१ जून १९९८ \(वय [०-९]+ वर्षे\)$/);
+  await expect(app.getElement('field-birthDate')).toHaveValue('०१');
+});
+
+test('an impossible date is reported beside its field on Next, and is still saved', async ({ app, page }) => {
+  await app.getElement('field-birthDate').fill('31');
+  await expect(app.getElement('row-birthDate').getByRole('alert')).toHaveCount(0);
+  await app.pressButtons('next', 'problem');
+  await expect(app.getElement('row-birthDate').getByRole('alert')).toContainText('अशी तारीख कॅलेंडरमध्ये नाही');
+  await page.reload();
+  await expect(app.getElement('field-birthDate')).toHaveValue('31');
+});
+
+test("a picker's choice is printed", async ({ app }) => {
+  await app.pressButtons('picker-height', 'option-70', 'preview');
+  await expect(app.sheetPages).toContainText('५ फूट १० इंच');
+});
+
+test('a row is dragged by its handle', async ({ app, page }) => {
+  await app.pressButtons('section-personal', 'section-contact');
+  await app.getElement('drag-phone').hover();
+  const handle = await app.getElement('drag-phone').boundingBox();
+  await page.mouse.down();
+  for (let offset = 0; offset <= 160; offset += 10) {
+    await page.mouse.move(handle.x + 24, handle.y + 24 - offset);
+    await page.waitForTimeout(40);
+  }
+  await page.mouse.up();
+  await expect(getLabels(page)).toHaveText(['मोबाईल', 'पत्ता', 'दुसरा मोबाईल', 'ईमेल']);
+});
+
+test('a row is moved from its menu', async ({ app, page }) => {
+  await app.pressButtons('section-personal', 'section-contact', 'menu-phone', 'move-down');
+  await expect(getLabels(page)).toHaveText(['पत्ता', 'दुसरा मोबाईल', 'मोबाईल', 'ईमेल']);
+});
+
+test('a long press offers Delete, and Undo restores the row in its position', async ({ app, page }) => {
+  await app.getElement('label-name').click({ delay: 800 });
+  await app.pressButtons('delete-field');
+  await expect(app.getElement('field-name')).toHaveCount(0);
+  await app.pressButtons('undo');
+  await expect(app.getElement('field-name')).toHaveValue(SAMPLE_NAME);
+  await expect(getLabels(page).first()).toHaveText('नाव');
+});
+
+test('export offers to bring back a hidden name', async ({ app }) => {
+  await app.pressButtons('hide-name', 'preview', 'save-pdf', 'problem');
+  expect((await app.downloadFile('preview', 'save-pdf')).name).toContain(SAMPLE_NAME);
+});
+
+test('a repeated label is refused and stays typed', async ({ app, page }) => {
+  await app.pressButtons('add-field-personal');
+  await app.getElement('label-input').fill('उंची');
+  await app.pressButtons('label-save');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('आधीच आहे');
+  await expect(app.getElement('label-input')).toHaveValue('उंची');
+});
+
+test('over-long text continues in a new row with one tap', async ({ app }) => {
+  await app.getElement('field-expectations').fill(`${'शब्द '.repeat(60)}शेवटचा`);
+  await app.pressButtons('continue-in-new-row');
+  await expect(app.getElement('label-custom')).toHaveText('अपेक्षा (2)');
+  await expect(app.getElement('field-custom')).toHaveValue('शेवटचा');
+});
+
+test('a proofreading row opens its section and focuses its field', async ({ app }) => {
+  await app.pressButtons('preview', 'proofread');
+  await app.getElement('proofread-row').filter({ hasText: 'मूळ गाव' }).click();
+  await expect(app.getElement('field-nativeVillage')).toBeFocused();
+  await expect(app.getElement('field-nativeVillage')).toBeInViewport({ ratio: 1 });
+});
+
+test("the system's Back returns through the steps, with the text kept", async ({ app, page }) => {
+  await app.getElement('field-name').fill('सुमेध');
+  await app.pressButtons('next');
+  await app.getElement('pick-photo').waitFor();
+  await page.goBack();
+  await expect(app.getElement('tab-form')).toHaveAttribute('aria-selected', 'true');
+  await expect(app.getElement('field-name')).toHaveValue('सुमेध');
+});
