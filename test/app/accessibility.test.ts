@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { createSampleBiodata, updateField } from '../support/sampleBiodata';
 import { expect, test } from './fixtures';
 

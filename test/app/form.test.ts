@@ -87,3 +87,18 @@ test("the system's Back returns through the steps, with the text kept", async ({
   await expect(app.getElement('tab-form')).toHaveAttribute('aria-selected', 'true');
   await expect(app.getElement('field-name')).toHaveValue('सुमेध');
 });
+
+test('a keystroke renders only its own row', async ({ app, page }) => {
+  // React keeps an element's props on its DOM node, and replaces that object when it renders the element.
+  const listRenderedIds = await app.getElement('row-name').evaluateHandle(() => {
+    const getProps = (element) => element[Object.keys(element).find((key) => key.startsWith('__reactProps'))];
+    const elements = [...document.querySelectorAll('[data-testid^="row-"], [data-testid^="section-"]')];
+    const propsBefore = elements.map(getProps);
+    return () =>
+      elements
+        .filter((element, index) => getProps(element) !== propsBefore[index])
+        .map(({ dataset }) => dataset.testid);
+  });
+  await app.getElement('field-name').pressSequentially('ab');
+  expect(await listRenderedIds.evaluate((list) => list())).toEqual(['row-name']);
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createCustomField } from '../../../src/biodata/fields';
 import { removeOmittedText } from '../../../src/biodata/omissions';
 import { toDocument } from '../../../src/biodata/toDocument';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { calculateAge } from '../../../src/biodata/dates';
 import { parseDateDraft, parseTimeDraft, splitWholeDate, toTimeDraft } from '../../../src/biodata/drafts';
 import { createField } from '../../../src/biodata/fields';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listPhotoUris } from '../../../src/biodata/photoUris';
 import { fieldMoved } from '../../../src/store/edits';
 import { deleteBiodata, duplicateBiodata } from '../../../src/store/library';
