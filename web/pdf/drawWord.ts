@@ -1,6 +1,9 @@
 import type { WordItem } from '../../src/sheet/scene';
 import { encodeText, type Pdf } from './pdfkitInternals';
 
+/** How far a word may extend into the next space, as it does when the two are kerned. */
+const MAX_OVERHANG_EM = 0.1;
+
 function encodeUtf16Hex(text: string): string {
   const codeUnits = text.split('').map((codeUnit) => codeUnit.charCodeAt(0).toString(16).padStart(4, '0'));
   return `<feff${codeUnits.join('')}>`;
@@ -14,7 +17,7 @@ export function drawWord(pdf: Pdf, { text, x, baselineY, width, fontSize }: Word
   const { fontName, hexCodes, positions } = encodeText(pdf, text);
   const widthEm = positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0) / 1000;
   // A browser that hints glyph advances can leave a word less room than the font asks for.
-  const scaleX = Math.min(fontSize, width / widthEm).toFixed(2);
+  const scaleX = Math.min(fontSize, (width + MAX_OVERHANG_EM * fontSize) / widthEm).toFixed(2);
   const operators = [
     `BT /${fontName} 1 Tf ${scaleX} 0 0 ${-fontSize} ${x.toFixed(2)} ${baselineY.toFixed(2)} Tm`,
     `/Span <</ActualText ${encodeUtf16Hex(`${text} `)}>> BDC [`,

@@ -8,6 +8,8 @@ import { cloneWithRasterDrawings } from './rasterDrawings';
 
 const MAX_ZOOM = 4;
 const MAX_RASTER_WIDTH_PX = 1800;
+/** A canvas is resampled on its way to the screen, which visibly softens it at a lower ratio. */
+const MIN_RASTER_PIXEL_RATIO = 2;
 const MARGIN_PX = 20;
 const LIST_WIDTH_PX = PAGE_WIDTH_PX + 2 * MARGIN_PX;
 
@@ -73,9 +75,10 @@ export function showPages(pages: HTMLElement[], content: DocumentInfo): void {
   viewer.tabIndex = 0;
   viewer.setAttribute('role', 'region');
   viewer.setAttribute('aria-label', document.title);
-  const scale = Math.min(getScale(), MAX_RASTER_WIDTH_PX / PAGE_WIDTH_PX / devicePixelRatio);
+  const pixelRatio = Math.max(devicePixelRatio, MIN_RASTER_PIXEL_RATIO);
+  const scale = Math.min(getScale(), MAX_RASTER_WIDTH_PX / PAGE_WIDTH_PX / pixelRatio);
   raster = { scale, pages };
-  replacePages(pages.map((page) => cloneWithRasterDrawings(page, scale * devicePixelRatio)));
+  replacePages(pages.map((page) => cloneWithRasterDrawings(page, scale * pixelRatio)));
   applyScale();
 }
 
