@@ -1,4 +1,4 @@
-// Follows expo-print 57.0.2. It renders nothing: the file has a PDF header, then the HTML.
+// Follows expo-print 57.0.2.
 import { randomUUID } from 'node:crypto';
 import type { FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
@@ -11,7 +11,7 @@ export async function printToFileAsync(options: FilePrintOptions) {
   if (fakePhone.printToFileAnswer === 'fail')
     throw createCodedError('ERR_PDF_SAVING', 'Error occurred while saving the PDF');
   const uri = `${fakePhone.containerUri}/cache/Print/${randomUUID()}.pdf`;
-  fakePhone.disk.write(uri, Buffer.from(`%PDF-1.4\n${options.html}`));
+  fakePhone.disk.write(uri, await fakePhone.renderPdf(options));
   return { uri, numberOfPages: 1 };
 }
 

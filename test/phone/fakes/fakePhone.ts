@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import type { FilePrintOptions } from 'expo-print';
 import { type AppStateStatus, Platform } from 'react-native';
 import { FakeDisk } from './FakeDisk';
 
@@ -28,6 +29,8 @@ class FakePhone {
   hasMailApp = true;
   /** Setting this sends no event; `setInternetReachable` does. */
   isInternetReachable: boolean | undefined = true;
+  /** The system's print engine. The default renders nothing: a PDF header, then the HTML. */
+  renderPdf = async ({ html }: FilePrintOptions): Promise<Uint8Array> => Buffer.from(`%PDF-1.4\n${html}`);
 
   // How the user, or the system, answers each dialog. `hang` never settles.
   permissionAnswer: 'grant' | 'deny' = 'grant';
@@ -48,7 +51,7 @@ class FakePhone {
   sharedFiles: (NamedFile & { mimeType?: string; UTI?: string })[] = [];
   sharedTexts: string[] = [];
   composedEmails: { recipients?: string[]; subject?: string }[] = [];
-  printToFileCalls: { html?: string; width?: number; height?: number; textZoom?: number }[] = [];
+  printToFileCalls: FilePrintOptions[] = [];
   printedFiles: NamedFile[] = [];
   settingsOpenCount = 0;
 
