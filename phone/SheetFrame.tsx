@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { SheetFrameProps } from '../src/host';
+import type { SheetFrameProps } from '../src/sheet/frame';
 
 // A URL outside this list is opened by the system, so all are listed and then refused below.
 const ALL_ORIGINS = ['*'];

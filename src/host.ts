@@ -1,5 +1,6 @@
 // The interfaces that an entry point (phone/, web/, dev/) implements and passes to `start`.
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType } from 'react';
+import type { SheetFrameProps } from './sheet/frame';
 import type { Sheet, SheetInput } from './sheet/sheet';
 import type { StudioApi } from './studio/api';
 
@@ -101,19 +102,6 @@ export interface Printer {
   createPdf(sheet: Sheet, input: SheetInput): Promise<Uint8Array>;
   /** Opens the system's print dialog. Cancelling resolves normally. */
   printPages(sheet: Sheet, input: SheetInput): Promise<void>;
-}
-
-export interface SheetFrameHandle {
-  postMessage(message: string): void;
-}
-
-/** The WebView or iframe that holds the sheet page. It fills its parent. */
-export interface SheetFrameProps {
-  ref: Ref<SheetFrameHandle>;
-  html: string;
-  accessibilityLabel: string;
-  onMessage(message: string): void;
-  onTerminated(): void;
 }
 
 export interface Device {

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
-import type { SheetFrameProps } from '../src/host';
+import type { SheetFrameProps } from '../src/sheet/frame';
 
 // A colour scheme that differs from the page's would give the iframe an opaque background.
 const IFRAME_STYLE: CSSProperties = {

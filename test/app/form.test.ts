@@ -102,3 +102,19 @@ test('a keystroke renders only its own row', async ({ app, page }) => {
   await app.getElement('field-name').pressSequentially('ab');
   expect(await listRenderedIds.evaluate((list) => list())).toEqual(['row-name']);
 });
+
+test('a row held by touch at the bottom edge scrolls to the end of its section', async ({ app, page }) => {
+  const { x, y } = await app.getElement('drag-name').boundingBox();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 24, y: y + 24 }],
+  });
+  await devTools.send('Input.dispatchTouchEvent', {
+    type: 'touchMove',
+    touchPoints: [{ x: x + 24, y: 560 }],
+  });
+  await expect(app.getElement('add-field-personal')).toBeInViewport();
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(getLabels(page).last()).toHaveText('नाव');
+});

@@ -1,17 +1,18 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 import type { Field } from '../../biodata/model';
 import { COMMON } from '../../i18n/messages/common';
 import { FORM } from '../../i18n/messages/form';
 import { fieldVisibilityChanged } from '../../store/edits';
 import { IconAction } from '../../ui/IconAction';
 import { EyeIcon, EyeOffIcon, GripVerticalIcon, MoreIcon } from '../../ui/icons';
+import { DragHandle } from '../../ui/sortable/DragHandle';
 import { Text } from '../../ui/Text';
 import { GUTTER, MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, useColors } from '../../ui/theme';
 import { useTranslate } from '../../ui/translation';
 import { useEditDispatch } from '../shared/BiodataScope';
-import { useFormServices } from './formContext';
+
+export const OpenFieldMenuContext = createContext<(fieldId: string) => void>(() => {});
 
 interface Props {
   fieldId: string;
@@ -30,7 +31,7 @@ export const FieldHeader = memo(function FieldHeader({
   const translate = useTranslate();
   const colors = useColors();
   const dispatchEdit = useEditDispatch();
-  const { openFieldMenu } = useFormServices();
+  const openFieldMenu = useContext(OpenFieldMenuContext);
   return (
     <View style={styles.header}>
       <Pressable
@@ -58,19 +59,17 @@ export const FieldHeader = memo(function FieldHeader({
         subject={label}
         onPress={() => openFieldMenu(fieldId)}
       />
-      <Sortable.Handle>
-        <View testID={`drag-${fieldKey}`} aria-hidden style={styles.handle}>
-          <GripVerticalIcon color={colors.onSurfaceVariant} size={22} />
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-            selectable={false}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {translate(FORM.drag)}
-          </Text>
-        </View>
-      </Sortable.Handle>
+      <DragHandle id={fieldId} testID={`drag-${fieldKey}`} style={styles.handle}>
+        <GripVerticalIcon color={colors.onSurfaceVariant} size={22} />
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          selectable={false}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {translate(FORM.drag)}
+        </Text>
+      </DragHandle>
     </View>
   );
 });

@@ -19,6 +19,20 @@ import { FieldHeader } from './FieldHeader';
 import { FieldProblem } from './FieldProblem';
 import { useFocusRequest } from './useFocusRequest';
 
+const TypingHelpLink = memo(function TypingHelpLink(): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Button
+      testID="typing-help"
+      mode="text"
+      icon={HelpIcon}
+      label={translate(FORM.typingHelp)}
+      onPress={() => router.navigate('/help?topic=typing')}
+      style={styles.link}
+    />
+  );
+});
+
 /** Subscribes to its own field, so that a keystroke renders this row alone. */
 export const FieldRow = memo(function FieldRow({ fieldId }: { fieldId: string }): ReactElement | null {
   const translate = useTranslate();
@@ -58,16 +72,7 @@ export const FieldRow = memo(function FieldRow({ fieldId }: { fieldId: string })
           isInvalid={shownProblemCode !== null}
           onChange={(content) => dispatchEdit(fieldChanged(replaceContent(field, content)))}
         />
-        {field.key === 'name' && (
-          <Button
-            testID="typing-help"
-            mode="text"
-            icon={HelpIcon}
-            label={translate(FORM.typingHelp)}
-            onPress={() => router.navigate('/help?topic=typing')}
-            style={styles.link}
-          />
-        )}
+        {field.key === 'name' && <TypingHelpLink />}
       </View>
     </View>
   );

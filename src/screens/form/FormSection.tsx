@@ -1,5 +1,5 @@
-import { memo, useState, type ReactElement } from 'react';
-import Sortable from 'react-native-sortables';
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { isFieldFilled } from '../../biodata/fields';
 import type { Biodata, Field, Section } from '../../biodata/model';
@@ -10,21 +10,24 @@ import { Button } from '../../ui/Button';
 import { Expander } from '../../ui/Expander';
 import { PlusIcon } from '../../ui/icons';
 import { Block } from '../../ui/Screen';
+import { SortableList } from '../../ui/sortable/SortableList';
 import { useTranslate } from '../../ui/translation';
 import { useAppSelector } from '../shared/appContext';
 import { useBiodata, useEditDispatch } from '../shared/BiodataScope';
 import { AddFieldDialog } from './AddFieldDialog';
 import { FieldRow } from './FieldRow';
-import { useFormServices } from './formContext';
 
-function renderRow({ item: fieldId }: { item: string }): ReactElement {
+function renderRow(fieldId: string): ReactElement {
   return <FieldRow fieldId={fieldId} />;
 }
 
 export const FormSection = memo(function FormSection({ section }: { section: Section }): ReactElement {
   const translate = useTranslate();
   const dispatchEdit = useEditDispatch();
-  const { scrollRef } = useFormServices();
+  const moveField = useCallback(
+    (fieldId: string, toIndex: number) => dispatchEdit(fieldMoved({ fieldId, toIndex })),
+    [dispatchEdit],
+  );
   const [isExpanded, setIsExpanded] = useState(section === 'personal');
   const [isAdding, setIsAdding] = useState(false);
 
@@ -42,7 +45,7 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
   if (hasFocusRequest && !isExpanded) setIsExpanded(true);
 
   return (
-    <>
+    <View>
       <Expander
         testID={`section-${section}`}
         label={SECTION_HEADINGS[section][language]}
@@ -56,20 +59,7 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
       />
       {isExpanded && (
         <>
-          <Sortable.Grid
-            data={fieldIds}
-            renderItem={renderRow}
-            onDragEnd={({ key, toIndex }) => dispatchEdit(fieldMoved({ fieldId: key, toIndex }))}
-            scrollableRef={scrollRef}
-            columns={1}
-            customHandle
-            dragActivationDelay={0}
-            overDrag="vertical"
-            activeItemScale={1}
-            itemEntering={null}
-            itemExiting={null}
-            itemsLayoutTransitionMode="reorder"
-          />
+          <SortableList ids={fieldIds} renderRow={renderRow} onMove={moveField} />
           <Block>
             <Button
               testID={`add-field-${section}`}
@@ -82,6 +72,6 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
         </>
       )}
       {isAdding && <AddFieldDialog initialSection={section} onClose={() => setIsAdding(false)} />}
-    </>
+    </View>
   );
 });

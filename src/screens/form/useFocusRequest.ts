@@ -1,10 +1,10 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { TextInput, View } from 'react-native';
 import { fieldFocused } from '../../store/formSlice';
+import { useScroller } from '../../ui/sortable/DragScrollView';
 import { useAppDispatch, useAppSelector } from '../shared/appContext';
-import { useFormServices } from './formContext';
 
-/** Lets a closing dialog release the focus, and a newly opened section measure its rows. */
+/** Lets a closing dialog release the focus, and a screen transition end. */
 const FOCUS_DELAY_MS = 350;
 
 /** Scrolls to the row and focuses its input when the store requests `fieldId`. */
@@ -13,7 +13,7 @@ export function useFocusRequest(fieldId: string): {
   inputRef: RefObject<TextInput | null>;
 } {
   const dispatch = useAppDispatch();
-  const { scrollToView } = useFormServices();
+  const { scrollToView } = useScroller();
   const isRequested = useAppSelector((state) => state.form.focusFieldId === fieldId);
   const rowRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
