@@ -7,13 +7,15 @@ import { printFrozenHtml } from '../../support/sheetHarness';
 export type Commands = Awaited<ReturnType<typeof createCommands>>;
 
 const WEB_VIEW_OPTIONS = { viewport: { width: 360, height: 640 }, isMobile: true, offline: true };
-const BRIDGE_SCRIPT = 'window.ReactNativeWebView = { postMessage: (data) => void postToApp(data) }';
 /** tsx wraps named functions in `__name`, also inside the functions that Playwright sends to the page. */
 const TSX_HELPER_SCRIPT = 'window.__name = (target) => target; undefined';
 
 export async function createCommands(browser: Browser, onMessage: (webViewId: string, data: string) => void) {
   const context = await browser.newContext(WEB_VIEW_OPTIONS);
+  await context.exposeFunction('postToApp', onMessage);
   const pagesById = new Map<string, Page>();
+  /** Blank pages. Reusing one saves starting a renderer process. */
+  const idlePages: Page[] = [];
 
   function getPage(webViewId: string): Page {
     const page = pagesById.get(webViewId);
@@ -25,22 +27,26 @@ export async function createCommands(browser: Browser, onMessage: (webViewId: st
 
   return {
     async openPage(webViewId: string, html: string) {
-      const page = await context.newPage();
+      const page = idlePages.pop() ?? (await context.newPage());
       pagesById.set(webViewId, page);
-      await page.exposeFunction('postToApp', (data: string) => onMessage(webViewId, data));
-      await page.evaluate(`${BRIDGE_SCRIPT}; ${TSX_HELPER_SCRIPT}`);
+      const bridgeScript = `window.ReactNativeWebView = { postMessage: (data) => void postToApp('${webViewId}', data) }`;
+      await page.evaluate(`${bridgeScript}; ${TSX_HELPER_SCRIPT}`);
       await page.setContent(html);
     },
 
     async closePage(webViewId: string) {
-      await getPage(webViewId).close();
+      const page = getPage(webViewId);
+      pagesById.delete(webViewId);
+      await page.goto('about:blank');
+      idlePages.push(page);
     },
 
     async dispatchMessage(webViewId: string, target: 'document' | 'window', data: string) {
       const script = `${target}.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data })}))`;
       // A destroyed WebView drops messages silently.
-      await getPage(webViewId)
-        .evaluate(script)
+      await pagesById
+        .get(webViewId)
+        ?.evaluate(script)
         .catch(() => undefined);
     },
 

@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 import { setTimeout } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 25;
+const POLL_INTERVAL_MS = 50;
 const TIMEOUT_MS = 20_000;
 
 /**
