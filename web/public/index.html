@@ -36,6 +36,10 @@
       textarea {
         field-sizing: content;
       }
+      /* As a flex box, a list of 50 form rows is laid out again in full on each keystroke. */
+      ul[role='list'] {
+        display: block;
+      }
       /* The splash screen, until React renders. */
       #root:empty {
         background: #00594f url('/generated/icon-192.png') center / 96px no-repeat;

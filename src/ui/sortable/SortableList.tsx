@@ -86,22 +86,26 @@ export function SortableList({ ids, renderRow, onMove }: Props): ReactElement {
 
   return (
     <DragGesturesContext value={gestures}>
-      {ids.map((id, index) => (
-        <View
-          key={id}
-          // Unflattening the view in mid-drag would remount it natively and cancel the touch.
-          collapsable={false}
-          onLayout={({ nativeEvent }) => heightsById.current.set(id, nativeEvent.layout.height)}
-          style={
-            drag && [
-              { transform: [{ translateY: getTranslation(index, drag) }] },
-              id === drag.id ? styles.dragged : styles.passed,
-            ]
-          }
-        >
-          {renderRow(id)}
-        </View>
-      ))}
+      <View role="list">
+        {' '}
+        {ids.map((id, index) => (
+          <View
+            key={id}
+            role="listitem"
+            // Unflattening the view in mid-drag would remount it natively and cancel the touch.
+            collapsable={false}
+            onLayout={({ nativeEvent }) => heightsById.current.set(id, nativeEvent.layout.height)}
+            style={
+              drag && [
+                { transform: [{ translateY: getTranslation(index, drag) }] },
+                id === drag.id ? styles.dragged : styles.passed,
+              ]
+            }
+          >
+            {renderRow(id)}
+          </View>
+        ))}
+      </View>
     </DragGesturesContext>
   );
 }
