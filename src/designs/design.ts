@@ -22,7 +22,7 @@ export type HeadingStyle =
   'rule' | 'centered' | 'ribbon' | 'cartouche' | 'pill' | 'outline' | 'band' | 'bar' | 'underline' | 'plain';
 export type RowStyle = 'colon' | 'lined' | 'striped' | 'ruled' | 'tiles';
 export type PhotoShape =
-  'rectangle' | 'ornate' | 'rounded' | 'offset' | 'leaf' | 'arch' | 'chaitya' | 'oval' | 'circle' | 'lotus';
+  'rectangle' | 'ornate' | 'rounded' | 'leaf' | 'arch' | 'notched' | 'scrolled' | 'cushion' | 'circle';
 
 export interface Design {
   /** Stored in saved biodatas, so it never changes. */

@@ -67,9 +67,9 @@ export const PALETTES = {
     tint: '#f4ebf5',
   },
   indigo: {
-    paper: '#fefdff',
+    paper: '#fffdf7',
     ink: '#1e1c30',
-    primary: '#35318a',
+    primary: '#27246e',
     accent: '#cda64f',
     secondary: '#9e9be0',
     tint: '#eeedfa',
@@ -169,13 +169,5 @@ export const PALETTES = {
     accent: '#b8903a',
     secondary: '#b995cc',
     tint: '#f6f1f9',
-  },
-  blackOnWhite: {
-    paper: '#ffffff',
-    ink: '#111111',
-    primary: '#111111',
-    accent: '#6e6e6e',
-    secondary: '#a0a0a0',
-    tint: '#f3f3f3',
   },
 } satisfies Record<string, Palette>;

@@ -1,22 +1,21 @@
 import type { Frame } from '../frame';
 import { botanicalCorners } from './modern/botanicalCorners';
-import { croppedMandalas, croppedWheel, mandalaPanel } from './modern/cropped';
+import { croppedMandalas, mandalaPanel } from './modern/cropped';
 import { decoFans } from './modern/decoFans';
+import { jewelBand } from './modern/jewelBand';
 import { lotusBloom } from './modern/lotusBloom';
-import {
-  cornerBrackets,
-  decoSteps,
-  edgeBars,
-  foilMount,
-  panchsheelRibbon,
-  petalTiles,
-  solidMount,
-} from './modern/slim';
-import { ribbonCorners, softWaves } from './modern/sweeps';
+import { lotusPendants } from './modern/lotusPendants';
+import { lotusRipples } from './modern/lotusRipples';
+import { panchsheelToran } from './modern/panchsheelToran';
+import { decoSteps, edgeBars, foilMount, petalTiles, solidMount } from './modern/slim';
+import { starlitArch } from './modern/starlitArch';
+import { ribbonCorners } from './modern/sweeps';
+import { wheelCrest } from './modern/wheelCrest';
 import { knotCorners, leafCorners, lotusCorners, scrollCorners, wheelCorners } from './simple/corners';
 import { lotusStems } from './simple/lotusStems';
 import { deekshabhoomiLine, stupaLine } from './simple/monumentLines';
 import { archLine, beadedRule, buttiBand, panchsheelRule, petalLace } from './simple/rules';
+import { vineRule } from './simple/vineRule';
 import { ajantaCeiling, ajantaGeese } from './traditional/ajanta';
 import { chaityaArch, cuspedArch } from './traditional/arches';
 import { bodhiCanopy } from './traditional/bodhiCanopy';
@@ -93,16 +92,16 @@ export const FRAMES = {
   petalLace,
   /** Low ink: a double-line ogee arch with a lotus bud at its point and scrolls in its shoulders. */
   archLine,
-  /** A plain double rule with a wheel and two short Panchsheel ribbons set into its top. */
+  /** A double rule with gold scrolls at the corners, and a wheel between two Panchsheel flags at its top. */
   panchsheelRule,
   /** A pale band sprinkled with small deep flowers, like a woven shawl's edge. */
   buttiBand,
+  /** Low ink: a slim flowering vine between two hairlines. */
+  vineRule,
 
   // Modern
   /** Sprays of large Bodhi leaves and gold sprigs on a pale wash, in two opposite corners of a gold hairline. */
   botanicalCorners,
-  /** A large gold 24-spoke wheel rising out of a deep slanted head band, with a slim wedge at the foot. */
-  croppedWheel,
   /** A deep panel down the left edge filled with large half mandalas in gold. */
   mandalaPanel,
   /** Large mandalas cropped by two opposite corners of the paper, with pale ones behind them. */
@@ -115,20 +114,26 @@ export const FRAMES = {
   edgeBars,
   /** Slim: a solid deep mount to the paper's edge, with notched corners and a gold keyline. */
   solidMount,
-  /** Slim: bold deep brackets with slanted ends in two corners, answered by gold hairlines in the others. */
-  cornerBrackets,
-  /** Slim: a strip of geometric petal tiles in four colours down each side. */
+  /** Slim: a border of deep and gold tiles, with a four-petalled flower and a lotus in turn. */
   petalTiles,
-  /** Slim: a Panchsheel ribbon hanging from a deep bar at the head, and a plain bar at the foot. */
-  panchsheelRibbon,
   /** Slim: Art Deco rules in deep colour and gold that step and interlock at the corners. */
   decoSteps,
   /** Slim: a gold foil mount to the paper's edge, engraved with a lattice, round a soft-cornered page. */
   foilMount,
-  /** Layered waves in deep, middle and pale colour with gold threads, across the head and foot. */
-  softWaves,
   /** Tapering ribbons in deep colour and gold that sweep round two opposite corners. */
   ribbonCorners,
+  /** Strings of pearls with lotuses and buds that hang down both sides from a deep, petal-edged border. */
+  lotusPendants,
+  /** A whole 24-spoke wheel between gold scrolls on the bowed head of a deep mount. */
+  wheelCrest,
+  /** A border of overlapping ripples, with lotuses afloat at the foot. */
+  lotusRipples,
+  /** A necklace of deep stones and pearls in gold settings, on a pale band inside a deep edge. */
+  jewelBand,
+  /** A night sky with gold stars and the full moon, round an arched opening. */
+  starlitArch,
+  /** A toran of petals in the five Panchsheel colours, hanging from a deep pearl border. */
+  panchsheelToran,
 } satisfies Record<string, Frame>;
 
 export type FrameId = keyof typeof FRAMES;

@@ -1,7 +1,7 @@
 import type { DrawContext } from './context';
 import { traceCopies } from './geometry';
 import { drawBeadRing, tileAlong } from './repeat';
-import { defineMotif, MOTIF_UNITS, type MotifStyle } from './style';
+import { defineMotif, getGoldColors, MOTIF_UNITS, type MotifStyle } from './style';
 import {
   drawCircle,
   drawPath,
@@ -93,6 +93,14 @@ export function drawLotusRosette(context: DrawContext, style: MotifStyle): strin
     drawBeadRing({ radius: 13, count: 7, color: style.outline, diameter: 6 }),
     drawCircle({ radius: 3.5, fill: style.outline, stroke: 'none' }),
   ]);
+}
+
+/** A gold rosette on a deep, gold-edged disc. */
+export function drawRosetteMedallion(context: DrawContext, radius: number): Markup {
+  return [
+    drawCircle({ radius, fill: context.primary, stroke: context.accent, strokeWidth: 0.6 }),
+    drawLotusRosette(context, { size: radius * 0.82, lineWidth: 0.15, ...getGoldColors(context) }),
+  ];
 }
 
 /** A floating leaf in perspective, centred on the origin. `size` is half its width. */

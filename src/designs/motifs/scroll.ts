@@ -1,5 +1,7 @@
 import type { DrawContext } from './context';
+import { drawFlower } from './flower';
 import { parsePoints, sampleSpiral, traceCopies, traceTaperedStroke, type Spiral } from './geometry';
+import { tileAlong } from './repeat';
 import { drawCircle, fillPath, placeAt, strokePath, type Markup, type Placement } from './svg';
 
 interface StrokeStyle {
@@ -81,4 +83,18 @@ export function drawLotusScrollTile(context: DrawContext, color: string, flower:
     placeAt({ x: 7.6, y: -0.5 }, flower),
   ]);
   return [placeAt({ x: -LOTUS_SCROLL_WIDTH / 2 }, halfWave), placeAt({ scaleY: -1 }, halfWave)];
+}
+
+/** A gold vine with small flowers, 7 mm high, along the x axis from `start` to `end`. */
+export function drawSlimVine(
+  context: DrawContext,
+  { start, end, flowerColor }: { start?: number; end: number; flowerColor: string },
+): Markup {
+  const scale = 0.64;
+  const tile = drawLotusScrollTile(
+    context,
+    context.accent,
+    drawFlower(context, { radius: 3, color: flowerColor }),
+  );
+  return tileAlong(context, { start, end, spacing: LOTUS_SCROLL_WIDTH * scale }, placeAt({ scale }, tile));
 }

@@ -37,6 +37,11 @@ function balanceColumns(
   return { left, right, lineCount };
 }
 
+function renderHalf(sections: DocumentSection[], design: Design, photoHtml: string): string {
+  const className = photoHtml ? 'half has-photo' : 'half';
+  return renderBox(`column aligns-labels ${className}`, [photoHtml, renderSections(sections, design)]);
+}
+
 /** Returns `sections` in two columns of about equal height. `photoHtml` heads the one that needs it more. */
 export function renderTwoColumns(sections: DocumentSection[], design: Design, photoHtml = ''): string {
   const photoLineCount = photoHtml ? PHOTO_LINE_COUNT : 0;
@@ -45,14 +50,12 @@ export function renderTwoColumns(sections: DocumentSection[], design: Design, ph
   const isPhotoLeft = withPhotoLeft.lineCount < withPhotoRight.lineCount;
   const { left, right, lineCount } = isPhotoLeft ? withPhotoLeft : withPhotoRight;
   const columns = [
-    [isPhotoLeft ? photoHtml : '', renderSections(left, design)],
-    [isPhotoLeft ? '' : photoHtml, renderSections(right, design)],
+    renderHalf(left, design, isPhotoLeft ? photoHtml : ''),
+    renderHalf(right, design, isPhotoLeft ? '' : photoHtml),
   ];
-  return renderBox(
-    !photoHtml && canLevelHeadings(left, right) ? 'split is-level' : 'split',
-    columns.map((children) => renderBox('column half aligns-labels', children)),
-    { '--weight': lineCount },
-  );
+  return renderBox(!photoHtml && canLevelHeadings(left, right) ? 'split is-level' : 'split', columns, {
+    '--weight': lineCount,
+  });
 }
 
 export const COLUMNS_CSS = css`

@@ -23,15 +23,20 @@ function renderScaledText(className: string, text: string, fullSizeLength: numbe
   });
 }
 
-export function renderEmblems({ emblems }: SheetContent): string {
+function renderEmblems({ emblems }: SheetContent): string {
   return renderBox('emblems', emblems.map(renderEmblem));
 }
 
-function renderTitles({ headerLine, title }: SheetContent): string {
-  return renderBox('titles', [
-    renderScaledText('header-line', headerLine, 60),
-    renderScaledText('title', title, 26),
-  ]);
+function renderHeaderLine({ headerLine }: SheetContent): string {
+  return renderScaledText('header-line', headerLine, 60);
+}
+
+function renderTitle({ title }: SheetContent): string {
+  return renderScaledText('title', title, 26);
+}
+
+function renderTitles(content: SheetContent): string {
+  return renderBox('titles', [renderHeaderLine(content), renderTitle(content)]);
 }
 
 export function renderName({ name }: SheetContent): string {
@@ -51,6 +56,12 @@ export function renderCenteredHeader(content: SheetContent, design: Design): str
 /** Returns the emblems with the header line and the title beside them. */
 export function renderInlineHeader(content: SheetContent): string {
   return renderBox('inline-header', [renderEmblems(content), renderTitles(content)]);
+}
+
+/** Returns the emblems centred between the header line and the title, or above them if a part is missing. */
+export function renderMasthead(content: SheetContent, design: Design): string {
+  const parts = [renderHeaderLine(content), renderEmblems(content), renderTitle(content)];
+  return parts.includes('') ? renderCenteredHeader(content, design) : renderBox('masthead', parts);
 }
 
 export const HEADER_CSS = css`
@@ -86,6 +97,7 @@ export const HEADER_CSS = css`
     line-height: 1.45;
     color: var(--text-color);
   }
+  .masthead .header-line,
   .title,
   .name {
     font-family: var(--headline-font);
@@ -94,6 +106,7 @@ export const HEADER_CSS = css`
     padding-top: calc(1em * var(--headline-shift));
     line-height: 1.3;
   }
+  .masthead .header-line,
   .title {
     font-size: max(9pt, var(--unit) * var(--title-size) * var(--text-scale) * var(--script-scale, 1));
   }
@@ -120,6 +133,26 @@ export const HEADER_CSS = css`
   .content > * + .name,
   .centered-header + .name {
     margin-top: calc(var(--unit) * 0.35);
+  }
+
+  .masthead {
+    --title-size: 1.35;
+    display: flex;
+    text-align: center;
+  }
+  .masthead .emblems {
+    margin: 0 4mm;
+  }
+  .masthead .header-line,
+  .masthead .title {
+    display: flex;
+    flex: 1;
+    flex-direction: column;
+    justify-content: center;
+    min-width: 0;
+    margin: calc(var(--unit) * 1.5) 0;
+    border-top: 1px solid var(--accent);
+    border-bottom: 1px solid var(--accent);
   }
 
   .inline-header {

@@ -7,7 +7,7 @@ import { renderBox, renderStyle, type Style } from './html';
 /** A row with more text takes the full width of a section whose rows are tiles. */
 const MAX_TILE_LENGTH = 90;
 /** In a narrow column, a longer unbroken value, such as an email address, is set smaller to stay whole. */
-const MAX_FULL_SIZE_WORD_LENGTH = 21;
+const MAX_FULL_SIZE_WORD_LENGTH = 19;
 
 function getValueStyle(value: string): Style {
   const isLongWord = value.length > MAX_FULL_SIZE_WORD_LENGTH && /^[!-~]+$/.test(value);
@@ -125,7 +125,7 @@ export const ROWS_CSS = css`
     padding: calc(0.08em + 1em * var(--body-shift)) 0.6em 0.02em;
   }
   .page .rows-ruled .label {
-    flex: 0 0 min(11.5em, 42%);
+    flex: 0 0 9.6em;
     max-width: none;
     margin-right: 0;
     border-right: 1px solid var(--pale-accent);

@@ -5,6 +5,7 @@ import { HEADER_CSS } from './header';
 import { HEADINGS_CSS } from './headings';
 import { LAYOUTS_CSS } from './layouts';
 import { CONTINUATION_CSS } from './layouts/continuation';
+import { LETTERHEAD_CSS } from './letterhead';
 import { PHOTO_CSS } from './photo';
 import { ROWS_CSS } from './rows';
 import { SECTIONS_CSS } from './sections';
@@ -78,6 +79,7 @@ export const SHEET_CSS = [
   PAGE_CSS,
   HEADER_CSS,
   PHOTO_CSS,
+  LETTERHEAD_CSS,
   SPRAYS_CSS,
   SECTIONS_CSS,
   COLUMNS_CSS,

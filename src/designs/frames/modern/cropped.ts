@@ -2,32 +2,9 @@ import { PAGE_HEIGHT_MM } from '../../frame';
 import { defineFoil } from '../../motifs/context';
 import { drawLotusRosette } from '../../motifs/lotus';
 import { drawMandala } from '../../motifs/mandala';
-import { drawBeadRing, repeatDown } from '../../motifs/repeat';
-import { drawCircle, drawRect, fillPath, mapRange, placeAt, strokePath } from '../../motifs/svg';
-import { drawWheel } from '../../motifs/wheel';
+import { repeatDown } from '../../motifs/repeat';
+import { drawRect, fillPath, placeAt, strokePath } from '../../motifs/svg';
 import { createFrame, createInsets, repeatOpposite } from '../page';
-
-/** A large gold 24-spoke wheel rising out of a deep slanted head band, with a slim wedge at the foot. */
-export const croppedWheel = createFrame(createInsets({ sides: 16, top: 35, bottom: 18 }), (context) => {
-  const { primary, primaryDark, primaryLight, accent } = context;
-  const headBand = 'M0 0H210V30L0 19Z';
-  return [
-    fillPath('M0 0H210V31.6L0 23Z', defineFoil(context)),
-    fillPath(headBand, context.defineGradient([primaryDark, primary], 'horizontal')),
-    context.clipToPath(
-      headBand,
-      placeAt({ x: 174, y: 27.4 }, [
-        mapRange(9, (index) =>
-          drawCircle({ radius: 30 + index * (4 + index * 1.3), stroke: primaryLight, strokeWidth: 0.35 }),
-        ),
-        drawBeadRing({ radius: 25.6, count: 72, color: accent, diameter: 1 }),
-        drawWheel(context, { radius: 23.6, color: accent }),
-      ]),
-    ),
-    fillPath('M0 282.6L210 288V297H0Z', defineFoil(context)),
-    fillPath('M0 284L210 291V297H0Z', primary),
-  ];
-});
 
 /** A deep panel down the left edge filled with large half mandalas in gold. */
 export const mandalaPanel = createFrame({ top: 15, right: 14, bottom: 15, left: 31 }, (context) => {

@@ -1,8 +1,7 @@
 import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from '../../frame';
 import { defineFoil } from '../../motifs/context';
-import { traceDiamond } from '../../motifs/geometry';
+import { traceDiamond, traceRing } from '../../motifs/geometry';
 import { drawLotusRosette } from '../../motifs/lotus';
-import { drawPanchsheelStripes } from '../../motifs/panchsheel';
 import { drawBeadRow, repeatAlong, repeatDown, tileAlong } from '../../motifs/repeat';
 import { getGoldColors } from '../../motifs/style';
 import {
@@ -15,18 +14,17 @@ import {
   placeAt,
   strokePath,
 } from '../../motifs/svg';
-import { drawWheelMedallion } from '../../motifs/wheel';
 import {
-  CENTRE_X,
   createFrame,
   createInsets,
-  drawBar,
+  drawBand,
   drawOpenRule,
+  drawRule,
   mirrorLeftToRight,
   mirrorTopToBottom,
+  repeatAcross,
   repeatInCorners,
   repeatOnSides,
-  repeatOpposite,
   traceNotchedRect,
   tracePageRect,
 } from '../page';
@@ -60,67 +58,39 @@ export const solidMount = createFrame(createInsets({ sides: 14 }), (context) => 
   ),
 ]);
 
-/** Slim: bold deep brackets with slanted ends in two corners, answered by gold hairlines in the others. */
-export const cornerBrackets = createFrame(createInsets({ sides: 13 }), (context) => {
-  const { primary, accent, secondary } = context;
-  const arm = [
-    fillPath('M0 0H84L77 7H7V8H0Z', primary),
-    fillPath('M87 0H93L86 7H80Z', accent),
-    fillPath('M96 0H98.4L91.4 7H89Z', secondary),
-    strokePath('M8.8 8.8H60', accent, 0.5),
-    placeAt({ y: 3.8 }, drawBeadRow({ start: 3.8, end: 40, spacing: 3, color: accent, diameter: 0.9 })),
-  ];
-  return repeatOpposite(context, [
-    mirrorDiagonal(arm),
-    strokePath('M96 6.8H203.2V201', accent, 0.35),
-    placeAt({ x: 203.2, y: 6.8 }, fillPath(traceDiamond(1.8), primary)),
+/** Slim: a border of deep and gold tiles, with a four-petalled flower and a lotus in turn. */
+export const petalTiles = createFrame(createInsets({ sides: 14, top: 15 }), (context) => {
+  const { primary, accent, secondary, paper } = context;
+  const flower = context.defineSymbol([
+    fillPath(traceRing('M0 0Q0-3.8 3.8-3.8Q3.8 0 0 0Z', 4), secondary),
+    drawCircle({ radius: 0.9, fill: paper }),
   ]);
-});
-
-/** Slim: a strip of geometric petal tiles in four colours down each side. */
-export const petalTiles = createFrame(createInsets({ sides: 14, top: 13 }), (context) => {
-  const { primary, accent, secondary, tint, paper } = context;
-  const tiles = [
-    { ground: primary, color: accent, shape: 'M0 9A9 9 0 0 1 9 0A9 9 0 0 1 0 9Z' },
-    {
-      ground: tint,
-      color: primary,
-      shape: 'M0 0A4.5 4.5 0 0 1 0 9A4.5 4.5 0 0 1 9 9A4.5 4.5 0 0 1 9 0A4.5 4.5 0 0 1 0 0Z',
-    },
-    { ground: primary, color: secondary, shape: 'M0 0A9 9 0 0 1 9 9A9 9 0 0 1 0 0Z' },
-    {
-      ground: accent,
-      color: paper,
-      shape:
-        'M4.5 7Q1.8 4 4.5 1.2Q7.2 4 4.5 7ZM4.2 7.6Q1 7.6 .9 4Q2.6 4.4 4.2 7.6ZM4.8 7.6Q8 7.6 8.1 4Q6.4 4.4 4.8 7.6Z',
-    },
+  const lotusTile = [
+    drawRect({ x: -4.5, y: -4.5, width: 9, height: 9, fill: accent }),
+    fillPath(
+      'M0 2.5Q-2.7-.5 0-3.3Q2.7-.5 0 2.5ZM-.3 3.1Q-3.5 3.1-3.6-.5Q-1.9-.1-.3 3.1ZM.3 3.1Q3.5 3.1 3.6-.5Q1.9-.1 .3 3.1Z',
+      paper,
+    ),
   ];
-  const tileSize = 9;
-  const period = tileSize * tiles.length;
-  const sequence = tiles.map(({ ground, color, shape }, index) =>
-    placeAt({ y: index * tileSize - period / 2 }, [
-      drawRect({ x: 0, y: 0, width: tileSize, height: tileSize, fill: ground }),
-      fillPath(shape, color),
-    ]),
-  );
-  return mirrorLeftToRight(context, [
-    repeatDown(context, { end: period * Math.ceil(PAGE_HEIGHT_MM / period), spacing: period }, sequence),
-    strokePath('M9.2 0V297', accent, 0.4),
-  ]);
-});
-
-/** Slim: a Panchsheel ribbon hanging from a deep bar at the head, and a plain bar at the foot. */
-export const panchsheelRibbon = createFrame(createInsets({ sides: 12, top: 14, bottom: 13 }), (context) => {
-  const { primary, accent } = context;
-  const ribbon = 'M87.5-1H122.5V7.6L105 10.8L87.5 7.6Z';
+  const spacing = 18;
   return [
-    mirrorTopToBottom(context, [
-      drawBar({ top: 0, bottom: 5.6, fill: primary }),
-      drawBar({ top: 6.4, bottom: 6.9, fill: accent }),
+    drawBand({ outer: 0, inner: 9, fill: primary }),
+    mirrorLeftToRight(
+      context,
+      placeAt(
+        { x: 4.5 },
+        repeatDown(context, { start: -13.5, end: PAGE_HEIGHT_MM - 4.5, spacing }, [
+          lotusTile,
+          placeAt({ y: 9 }, flower),
+        ]),
+      ),
+    ),
+    [4.5, PAGE_HEIGHT_MM - 4.5].map((y) => [
+      repeatAcross(context, { inset: 4.5, y, spacing }, lotusTile),
+      repeatAcross(context, { inset: 13.6, y, spacing }, flower),
     ]),
-    context.clipToPath(ribbon, drawPanchsheelStripes({ x: 87.5, y: -1, width: 35, height: 12 }, accent)),
-    strokePath(ribbon, accent, 0.5),
-    placeAt({ x: CENTRE_X, y: 291.4 }, drawWheelMedallion(context, 4.3)),
+    drawRule({ inset: 9.2, color: primary, width: 0.6 }),
+    drawRule({ inset: 10.4, color: accent, width: 0.3 }),
   ];
 });
 

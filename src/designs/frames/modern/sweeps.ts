@@ -1,29 +1,8 @@
 import { defineFoil } from '../../motifs/context';
-import { formatPath } from '../../motifs/geometry';
 import { drawLotusRosette } from '../../motifs/lotus';
 import { getGoldColors } from '../../motifs/style';
-import { fillPath, mapRange, placeAt, strokePath } from '../../motifs/svg';
+import { fillPath, placeAt, strokePath } from '../../motifs/svg';
 import { createFrame, createInsets, repeatOpposite } from '../page';
-
-/** Layered waves in deep, middle and pale colour with gold threads, across the head and foot. */
-export const softWaves = createFrame(createInsets({ sides: 16, top: 26 }), (context) => {
-  const { primary, primaryLight, accent, secondary, tint } = context;
-  return repeatOpposite(context, [
-    fillPath('M0 0H210V16C176 28 150 8 108 14C66 20 40 26 0 21Z', tint),
-    fillPath('M0 0H210V8C176 18 150 4 110 9C70 14 44 26 0 16Z', secondary),
-    fillPath(
-      'M0 0H210V5C170 11 146 1 104 7C64 13 36 20 0 19.5Z',
-      context.defineGradient([primary, primary, primaryLight], 'horizontal'),
-    ),
-    mapRange(4, (index) =>
-      strokePath(
-        formatPath`M0 ${8 + index * 2}C40 ${26 - index} 70 ${18 - index * 0.6} 108 ${11 + index * 0.5}S176 ${21 - index * 0.8} 210 ${10 + index * 2.6}`,
-        accent,
-        index === 0 ? 0.55 : 0.2,
-      ),
-    ),
-  ]);
-});
 
 /** Tapering ribbons in deep colour and gold that sweep round two opposite corners. */
 export const ribbonCorners = createFrame(createInsets({ sides: 22, top: 26 }), (context) => {

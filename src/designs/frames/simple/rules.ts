@@ -1,19 +1,25 @@
 import { drawFlower } from '../../motifs/flower';
 import { drawLotus, drawLotusBud, drawPetalRow } from '../../motifs/lotus';
-import { drawPanchsheelStripes } from '../../motifs/panchsheel';
+import { drawPanchsheelFlag } from '../../motifs/panchsheel';
 import { drawBeadRing, drawBeadRow, repeatAlong, repeatAround } from '../../motifs/repeat';
 import { drawFlourish } from '../../motifs/scroll';
 import { getLineColors } from '../../motifs/style';
-import { drawBeads, drawCircle, fillPath, mirrorX, placeAt, strokePath } from '../../motifs/svg';
+import {
+  drawBeads,
+  drawCircle,
+  fillPath,
+  mirrorDiagonal,
+  mirrorX,
+  placeAt,
+  strokePath,
+} from '../../motifs/svg';
 import { drawWheel } from '../../motifs/wheel';
 import {
   CENTRE_X,
   createFrame,
   createInsets,
   drawBand,
-  drawBar,
   drawBeadRule,
-  drawOpenRule,
   drawRule,
   mirrorLeftToRight,
   repeatInCorners,
@@ -82,16 +88,21 @@ export const archLine = createFrame(createInsets({ sides: 18, top: 31, bottom: 1
   ];
 });
 
-/** A plain double rule with a wheel and two short Panchsheel ribbons set into its top. */
-export const panchsheelRule = createFrame(createInsets({ sides: 16, top: 19, bottom: 16 }), (context) => {
-  const { primary, accent, paper } = context;
+/** A double rule with gold scrolls at the corners, and a wheel between two Panchsheel flags at its top. */
+export const panchsheelRule = createFrame(createInsets({ sides: 17.5, top: 22.5, bottom: 18 }), (context) => {
+  const { primary, accent, accentDark, paper } = context;
   return [
-    drawRule({ inset: 9, color: primary, width: 0.7 }),
-    drawOpenRule(context, { inset: 10.6, gap: 3.4, color: accent, width: 0.3 }),
-    repeatInCorners(context, 10.6, strokePath('M3.4 0V3.4H0M-1.6-1.6H-4.6V-4.6H-1.6Z', accent, 0.3)),
-    drawBar({ inset: 68, top: 7, bottom: 12, fill: paper }),
-    [70, 112.5].map((x) => drawPanchsheelStripes({ x, y: 8.3, width: 27.5, height: 2.8 }, primary)),
-    placeAt({ x: CENTRE_X, y: 10.2 }, drawWheel(context, { radius: 5.1, color: primary })),
+    drawRule({ inset: 6.4, color: primary, width: 1.6 }),
+    drawRule({ inset: 8.2, color: accent, width: 0.35 }),
+    repeatInCorners(context, 12.6, [
+      mirrorDiagonal(placeAt({ x: 3, scale: 0.8 }, drawFlourish(context, accent))),
+      drawFlower(context, { radius: 3, color: primary }),
+    ]),
+    [80, 116].map((x) => drawPanchsheelFlag({ x, y: 8.2, width: 14, height: 8.6 }, accentDark)),
+    placeAt({ x: CENTRE_X, y: 11.6 }, [
+      drawCircle({ radius: 7.2, fill: paper, stroke: accent, strokeWidth: 0.5 }),
+      drawWheel(context, { radius: 6.2, color: primary }),
+    ]),
   ];
 });
 

@@ -1,16 +1,13 @@
 import type { PhotoShape } from '../../../designs/design';
 import type { Ornament } from '../../../designs/frame';
 import type { DrawContext } from '../../../designs/motifs/context';
-import { drawLotus, drawLotusBud } from '../../../designs/motifs/lotus';
-import { repeatAround } from '../../../designs/motifs/repeat';
+import { drawFlower } from '../../../designs/motifs/flower';
 import { drawFlourish } from '../../../designs/motifs/scroll';
-import { getGoldColors } from '../../../designs/motifs/style';
 import {
   drawBeads,
   drawCircle,
-  drawPath,
   drawRect,
-  fillPath,
+  mirrorDiagonal,
   mirrorX,
   mirrorY,
   placeAt,
@@ -19,11 +16,10 @@ import {
   type Markup,
 } from '../../../designs/motifs/svg';
 import { createDrawing } from './createDrawing';
-import { drawLotusPetal } from './petal';
 
 /** A drawing that lies under the photo and shows around it. */
 export interface PhotoMount {
-  /** 100 units wide for a portrait shape; round shapes are wider, to show the face at the same size. */
+  /** 100 units wide for a portrait shape; the circle is wider, to show the face at the same size. */
   drawing: Ornament;
   /** The photo's box, in the drawing's units. */
   photoBox: Box;
@@ -47,6 +43,7 @@ function drawPearlBand(
   ];
 }
 
+/** No mount has a halo, a garland, a finial or a pedestal, which mark the portrait of a deity or of the dead. */
 export const PHOTO_MOUNTS: Record<PhotoShape, PhotoMount> = {
   rectangle: {
     photoBox: { x: 3.5, y: 3.5, width: 93, height: 124 },
@@ -83,14 +80,6 @@ export const PHOTO_MOUNTS: Record<PhotoShape, PhotoMount> = {
       drawRect({ x: 0.8, y: 0.8, width: 98.4, height: 129.4, radius: 10, stroke: accent, strokeWidth: 1.4 }),
     ),
   },
-  offset: {
-    photoBox: { x: 3.5, y: 3.5, width: 93, height: 124 },
-    borderRadius: '0',
-    drawing: createDrawing(100, 131, ({ accent, secondary }) => [
-      fillPath('M0 0H45V60H0Z', secondary),
-      fillPath('M100 131H40V55H100Z', accent),
-    ]),
-  },
   leaf: {
     photoBox: { x: 3.5, y: 3.5, width: 93, height: 124 },
     borderRadius: '32% 0 / 24% 0',
@@ -109,32 +98,43 @@ export const PHOTO_MOUNTS: Record<PhotoShape, PhotoMount> = {
       strokePath('M.7 130.3V50A49.3 49.3 0 0 1 99.3 50V130.3Z', accent, 1.2),
     ),
   },
-  chaitya: {
-    photoBox: { x: 8, y: 20, width: 84, height: 112 },
-    borderRadius: ARCH_RADIUS,
-    drawing: createDrawing(100, 139, (context) => {
-      const paint = { fill: context.primary, stroke: context.accent, strokeWidth: 0.8 };
+  notched: {
+    photoBox: { x: 6.5, y: 6.5, width: 87, height: 116 },
+    borderRadius: '0',
+    drawing: createDrawing(100, 129, ({ primary, accent }) => [
+      strokePath(
+        'M6 .8H94A5.2 5.2 0 0 0 99.2 6V123A5.2 5.2 0 0 0 94 128.2H6A5.2 5.2 0 0 0 .8 123V6A5.2 5.2 0 0 0 6 .8Z',
+        primary,
+        1.3,
+      ),
+      drawRect({ x: 5.2, y: 5.2, width: 89.6, height: 118.6, fill: accent }),
+      mirrorY(mirrorX(drawCircle({ x: 1.6, y: 1.6, radius: 1.5, fill: accent }), 50), 64.5),
+    ]),
+  },
+  scrolled: {
+    photoBox: { x: 8, y: 8, width: 84, height: 112 },
+    borderRadius: '0',
+    drawing: createDrawing(100, 128, (context) => {
+      const { primary, accent } = context;
+      const corner = context.defineSymbol(
+        placeAt({ x: 3.6, y: 3.6 }, [
+          mirrorDiagonal(placeAt({ x: 3.6, scale: 0.75 }, drawFlourish(context, accent))),
+          drawFlower(context, { radius: 3.6, color: primary }),
+        ]),
+      );
       return [
-        drawPath('M8 42C18 18 42 17 50 7C58 17 82 18 92 42Z', paint),
-        placeAt(
-          { x: 50, y: 9.5 },
-          drawLotusBud(context, { size: 9, lineWidth: 0.35, ...getGoldColors(context) }),
-        ),
-        drawPearlBand(context, 'M5.5 132V62A44.5 44.5 0 0 1 94.5 62V132', 3.5),
-        drawRect({ x: 0.5, y: 132, width: 99, height: 6.4, radius: 1, ...paint }),
-        drawBeads('M4.5 135.2H96', { color: context.accentLight, diameter: 1.8, spacing: 3.5 }),
+        drawRect({ x: 7.2, y: 7.2, width: 85.6, height: 113.6, fill: primary }),
+        corner,
+        placeAt({ x: 100, y: 128, rotation: 180 }, corner),
       ];
     }),
   },
-  oval: {
-    photoBox: { x: 5.5, y: 5.5, width: 93, height: 119 },
-    borderRadius: '50%',
-    drawing: createDrawing(104, 140, (context) => [
-      drawPearlBand(context, 'M52 127A49 62 0 0 1 52 3A49 62 0 0 1 52 127', 3.5),
-      placeAt({ x: 52, y: 137.5 }, [
-        mirrorX(placeAt({ x: 8, y: -1.5, rotation: -17, scale: 0.9 }, drawFlourish(context, context.accent))),
-        drawLotus(context, { size: 12.6, lineWidth: 0.35, ...getGoldColors(context) }),
-      ]),
+  cushion: {
+    photoBox: { x: 4.5, y: 4.5, width: 91, height: 107 },
+    borderRadius: '13.2% / 11.2%',
+    drawing: createDrawing(100, 116, ({ primary, accent }) => [
+      drawRect({ x: 0.5, y: 0.5, width: 99, height: 115, radius: 16, stroke: accent, strokeWidth: 0.9 }),
+      drawRect({ x: 2.8, y: 2.8, width: 94.4, height: 110.4, radius: 13.7, fill: primary }),
     ]),
   },
   circle: {
@@ -143,26 +143,5 @@ export const PHOTO_MOUNTS: Record<PhotoShape, PhotoMount> = {
     drawing: createDrawing(112, 112, ({ accent }) =>
       drawCircle({ x: 56, y: 56, radius: 55, stroke: accent, strokeWidth: 1.6 }),
     ),
-  },
-  lotus: {
-    photoBox: { x: 11, y: 11, width: 96, height: 96 },
-    borderRadius: '50%',
-    drawing: createDrawing(118, 118, (context) => {
-      const { primary, accent, accentLight, paper } = context;
-      const drawPetalRing = (fill: string, detail: string): Markup =>
-        repeatAround(
-          context,
-          32,
-          placeAt(
-            { y: -49.2 },
-            drawLotusPetal(context, { size: 9.4, lineWidth: 0.35, fill, detail, outline: paper }),
-          ),
-        );
-      return placeAt({ x: 59, y: 59 }, [
-        placeAt({ rotation: 180 / 32 }, drawPetalRing(accent, accent)),
-        drawPetalRing(primary, accentLight),
-        drawCircle({ radius: 49, stroke: accent, strokeWidth: 2.4 }),
-      ]);
-    }),
   },
 };

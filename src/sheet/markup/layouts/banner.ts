@@ -1,27 +1,39 @@
+import type { DocumentSection } from '../../../biodata/document';
+import type { Design } from '../../../designs/design';
 import { renderTwoColumns } from '../columns';
 import { css } from '../css';
-import { PETAL_EDGE_MM } from '../drawings/layoutOrnaments';
+import { BANNER_VINE_MM, PETAL_EDGE_MM } from '../drawings/layoutOrnaments';
+import { splitContactFooter } from '../footer';
 import { renderInlineHeader, renderName } from '../header';
 import { renderBox } from '../html';
 import { renderImage } from '../images';
+import { renderLetterhead } from '../letterhead';
 import { renderPhoto } from '../photo';
 import { renderSections } from '../sections';
 import type { Layout } from './layout';
 
+function renderBody(sections: DocumentSection[], design: Design): string {
+  if (design.rowStyle !== 'tiles') return renderTwoColumns(sections, design);
+  const { body, footerHtml } = splitContactFooter(sections, design);
+  return renderSections(body, design) + footerHtml;
+}
+
 /** A deep banner across the paper's top edge holds the header, the name and the photo. It covers the frame. */
 export const banner: Layout = {
   className: 'banner',
-  maxBodySizePt: 13.5,
+  maxBodySizePt: 14,
   render(content, design) {
-    const renderBody = design.rowStyle === 'tiles' ? renderSections : renderTwoColumns;
     const identity = renderBox('column', [
       renderInlineHeader(content),
       renderName(content),
       renderImage('right-spray', 'spray'),
     ]);
     return (
-      renderBox('deep-panel', [renderImage('bottom-edge'), identity, renderPhoto(content, design)]) +
-      renderBody(content.sections, design)
+      renderBox('deep-panel', [
+        renderImage('banner-vine'),
+        renderImage('bottom-edge'),
+        renderLetterhead([identity, renderPhoto(content, design)]),
+      ]) + renderBody(content.sections, design)
     );
   },
   css: css`
@@ -35,14 +47,22 @@ export const banner: Layout = {
       flex-grow: calc(var(--weight) / 22);
     }
     .banner .deep-panel {
-      --photo-width: 43mm;
+      --photo-width: 41mm;
       --name-size: 2.9;
       display: flex;
-      flex-grow: 0.2;
-      align-items: center;
+      flex-direction: column;
+      flex-grow: 0.1;
+      justify-content: center;
       margin: calc(-1 * var(--margin-top)) calc(-1 * var(--margin-right)) ${PETAL_EDGE_MM}mm
         calc(-1 * var(--margin-left));
-      padding: 11mm var(--margin-right) 7mm var(--margin-left);
+      padding: ${BANNER_VINE_MM + 4}mm var(--margin-right) 7mm var(--margin-left);
+    }
+    .banner-vine {
+      position: absolute;
+      top: 0;
+      left: 0;
+      width: 100%;
+      height: ${BANNER_VINE_MM}mm;
     }
     .banner .bottom-edge {
       position: absolute;

@@ -2,6 +2,7 @@ import { renderTwoColumns } from '../columns';
 import { css } from '../css';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
+import { renderLetterhead } from '../letterhead';
 import { renderPhoto } from '../photo';
 import type { Layout } from './layout';
 
@@ -9,11 +10,11 @@ import type { Layout } from './layout';
 export const cards: Layout = {
   className: 'cards',
   maxBodySizePt: 13,
+  needsPhoto: true,
   render(content, design) {
     const identity = renderBox('column', [renderCenteredHeader(content, design), renderName(content)]);
     return (
-      renderBox('letterhead', [renderPhoto(content, design), identity]) +
-      renderTwoColumns(content.sections, design)
+      renderLetterhead([renderPhoto(content, design), identity]) + renderTwoColumns(content.sections, design)
     );
   },
   css: css`
@@ -22,15 +23,16 @@ export const cards: Layout = {
       --column-gap: 0.8em;
     }
     .cards .letterhead {
-      --photo-width: 50mm;
-      display: flex;
-      flex-grow: 0.2;
-      align-items: center;
-      padding-bottom: 0.3em;
+      --photo-width: calc(var(--unit) * 11);
+      padding-bottom: 0.6em;
       text-align: center;
+    }
+    .cards .content > .split {
+      flex-grow: calc(var(--weight) / 22);
     }
     .cards .photo {
       margin-right: 1.2em;
+      margin-left: 0.9em;
     }
     .cards .section {
       margin-top: 0.8em;

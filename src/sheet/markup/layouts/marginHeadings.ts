@@ -1,6 +1,7 @@
 import { css } from '../css';
 import { renderInlineHeader, renderName } from '../header';
 import { renderBox } from '../html';
+import { renderLetterhead } from '../letterhead';
 import { renderPhoto } from '../photo';
 import { renderSections } from '../sections';
 import type { Layout } from './layout';
@@ -12,20 +13,18 @@ export const marginHeadings: Layout = {
   render(content, design) {
     const identity = renderBox('column', [renderInlineHeader(content), renderName(content)]);
     return (
-      renderBox('letterhead', [identity, renderPhoto(content, design)]) +
+      renderLetterhead([identity, renderPhoto(content, design)]) +
       renderSections(content.sections, { ...design, headingStyle: 'plain' })
     );
   },
   css: css`
     .margin-headings .letterhead {
-      --photo-width: 43mm;
+      --photo-width: 41mm;
       --name-size: 2.7;
-      display: flex;
-      align-items: center;
       padding-bottom: 0.4em;
     }
     .margin-headings .inline-header + .name {
-      margin-top: calc(var(--unit) * 1.4);
+      margin: calc(var(--unit) * 1.4) 0 var(--unit);
     }
     .margin-headings .photo {
       margin-left: 1.2em;

@@ -1,6 +1,6 @@
 import { css } from '../css';
 import { splitContactFooter } from '../footer';
-import { renderInlineHeader, renderName } from '../header';
+import { renderMasthead, renderName } from '../header';
 import { renderBox } from '../html';
 import { PHOTO_LINE_COUNT, splitSections } from '../lineCount';
 import { renderPhoto } from '../photo';
@@ -14,6 +14,7 @@ const MAX_PANEL_LINE_COUNT = 16;
 export const photoLeft: Layout = {
   className: 'photo-left',
   maxBodySizePt: 13.5,
+  needsPhoto: true,
   render(content, design) {
     const { body, footerHtml } = splitContactFooter(content.sections, design);
     const [leading, trailing] = splitSections(body, PHOTO_LINE_COUNT);
@@ -24,7 +25,7 @@ export const photoLeft: Layout = {
     );
     const column = renderBox('column', [renderName(content), renderSections(leading, design)]);
     return [
-      renderInlineHeader(content),
+      renderMasthead(content, design),
       renderSplit([renderPhoto(content, design), column], leading),
       renderSplit(
         [
@@ -44,13 +45,9 @@ export const photoLeft: Layout = {
       --name-size: 2.5;
       --photo-width: 60mm;
     }
-    .photo-left .inline-header {
-      --title-size: 1.6;
-      justify-content: center;
-      margin-bottom: 0.8em;
-      padding-bottom: 0.7em;
-      border-bottom: 1px solid var(--accent);
-      text-align: center;
+    .photo-left .masthead,
+    .photo-left .centered-header {
+      margin-bottom: 1em;
     }
     .photo-left .photo {
       align-self: center;
@@ -65,7 +62,7 @@ export const photoLeft: Layout = {
       flex-grow: 0.6;
     }
     .photo-left[lang='en'] .heading {
-      font-size: 1.14em;
+      font-size: 1.06em;
     }
     .photo-left .name + .section {
       padding-top: 0.35em;

@@ -1,5 +1,5 @@
 import { css } from '../css';
-import { PETAL_EDGE_MM } from '../drawings/layoutOrnaments';
+import { COLUMN_MANDALA_RADIUS_MM, PETAL_EDGE_MM } from '../drawings/layoutOrnaments';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
 import { renderImage } from '../images';
@@ -23,9 +23,10 @@ export const sideColumn: Layout = {
     const columns = [
       renderBox('column deep-panel', [
         renderImage('right-edge'),
+        renderImage('column-mandala'),
         renderPhoto(content, design),
         renderSections(panel, { ...design, headingStyle: 'underline', rowStyle: 'tiles', bullet: undefined }),
-        renderImage('panel-lotus'),
+        content.photo ? '' : renderImage('panel-lotus'),
       ]),
       renderBox('column main aligns-labels', [
         renderCenteredHeader(content, design),
@@ -47,7 +48,7 @@ export const sideColumn: Layout = {
       --photo-width: 46mm;
       flex: none;
       width: 71mm;
-      padding: var(--margin-top) 6mm var(--margin-bottom) 10.5mm;
+      padding: ${COLUMN_MANDALA_RADIUS_MM + 6}mm 6mm 14mm 10.5mm;
       margin: calc(-1 * var(--margin-top)) 10mm calc(-1 * var(--margin-bottom)) calc(-1 * var(--margin-left));
     }
     .side-column .right-edge {
@@ -56,6 +57,13 @@ export const sideColumn: Layout = {
       left: calc(100% - 1px);
       width: ${PETAL_EDGE_MM}mm;
       height: 841pt;
+    }
+    .column-mandala {
+      position: absolute;
+      top: 0;
+      left: calc(50% - ${COLUMN_MANDALA_RADIUS_MM}mm);
+      width: ${2 * COLUMN_MANDALA_RADIUS_MM}mm;
+      height: ${COLUMN_MANDALA_RADIUS_MM}mm;
     }
     .side-column .photo {
       align-self: center;
@@ -70,7 +78,7 @@ export const sideColumn: Layout = {
       --max-label-width: 8.2em;
       --label-gap: 0em;
       --name-size: 2.25;
-      justify-content: center;
+      padding-top: 3mm;
     }
     .side-column .name {
       margin-top: 0.25em;
@@ -79,8 +87,9 @@ export const sideColumn: Layout = {
     .side-column .section {
       flex-grow: calc(var(--weight) / 24);
     }
-    .side-column .deep-panel .section {
-      flex-grow: calc(var(--weight) / 36);
+    .side-column .main .name,
+    .side-column .main .section {
+      margin-bottom: auto;
     }
   `,
 };

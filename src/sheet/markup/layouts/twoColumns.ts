@@ -23,8 +23,10 @@ export const twoColumns: Layout = {
     .two-columns .split {
       margin-top: 0.6em;
     }
-    .two-columns .half + .half {
+    .two-columns .half:not(.has-photo) {
       flex-grow: 1.16;
+    }
+    .two-columns .half + .half {
       margin-left: 1.1em;
       padding-left: 1.1em;
       border-left: 1px solid var(--pale-accent);
