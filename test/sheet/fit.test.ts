@@ -10,7 +10,11 @@ import { createSampleContent } from '../support/sampleContent';
 import type { FitReport, FitRequest } from './fit/browserEntry';
 
 const SHORT_ROW_COUNT = 8;
+const COMMON_ROW_COUNT = 14;
 const LONG_ROW_COUNT = 70;
+/** In the default design. */
+const TWO_PAGE_ROW_COUNT = 45;
+const THREE_PAGE_ROW_COUNT = 100;
 /** One step under the intended 11 pt, since line breaks differ a little between Chromium versions. */
 const MIN_TYPICAL_BODY_SIZE_PT = 10.5;
 const DEFAULT_DESIGN = getDesign('nila-lotus');
@@ -50,6 +54,10 @@ function fitPages(sheet: Page, { content, ...options }: FitRequest): Promise<Fit
   };
   const request = { ...options, content: { ...content, ...pictures } };
   return sheet.evaluate((argument) => window.fitHarness.fitAndInspect(argument), request);
+}
+
+function measureTop(sheet: Page, selector: string): Promise<number> {
+  return sheet.locator(selector).evaluate((element) => element.getBoundingClientRect().top);
 }
 
 /** A value that continues on the next page loses the whitespace at the break. */
@@ -143,6 +151,18 @@ test.describe('every layout', () => {
     });
   }
 
+  for (const rowCount of [SHORT_ROW_COUNT, COMMON_ROW_COUNT, TYPICAL_ROW_COUNT, LONG_ROW_COUNT]) {
+    test(`sets the photo lower than the emblem with ${rowCount} rows`, async ({ sheet }) => {
+      const content = await createSampleContent({ rowCount });
+      for (const design of ONE_DESIGN_PER_LAYOUT) {
+        await fitPages(sheet, { content, design });
+        expect(await measureTop(sheet, '.photo'), design.id).toBeGreaterThan(
+          await measureTop(sheet, '.emblem'),
+        );
+      }
+    });
+  }
+
   test('prints every row when the name alone is longer than a page', async ({ sheet }) => {
     const content = { ...(await createSampleContent()), name: 'Siddharth '.repeat(2000) };
     for (const design of ONE_DESIGN_PER_LAYOUT) {
@@ -165,12 +185,31 @@ test.describe('fitting', () => {
 
   test('shrinks to 9 pt before it adds a page', async ({ sheet }) => {
     const reports: FitReport[] = [];
-    for (let rowCount = TYPICAL_ROW_COUNT; rowCount <= 45; rowCount++) {
+    for (let rowCount = TYPICAL_ROW_COUNT; rowCount <= TWO_PAGE_ROW_COUNT; rowCount++) {
       reports.push(await expectFaultlessFit(sheet, await createSampleContent({ rowCount }), DEFAULT_DESIGN));
     }
     const firstOverflowIndex = reports.findIndex((report) => report.pageCount > 1);
     expect(reports[firstOverflowIndex - 1]).toMatchObject({ pageCount: 1, bodySizePt: 9 });
-    expect(reports[firstOverflowIndex]).toMatchObject({ pageCount: 2, bodySizePt: 9 });
+    expect(reports[firstOverflowIndex]).toMatchObject({ pageCount: 2 });
+  });
+
+  test('shrinks two pages through every half point from 12 to 9 pt before it adds a third', async ({
+    sheet,
+  }) => {
+    const twoPageSizesPt = new Set<number>();
+    for (let rowCount = TWO_PAGE_ROW_COUNT; rowCount <= THREE_PAGE_ROW_COUNT; rowCount++) {
+      const content = await createSampleContent({ rowCount });
+      const { pageCount, bodySizePt } = await expectFaultlessFit(sheet, content, DEFAULT_DESIGN);
+      if (pageCount > 2) break;
+      twoPageSizesPt.add(bodySizePt);
+    }
+    expect([...twoPageSizesPt]).toEqual([12, 11.5, 11, 10.5, 10, 9.5, 9]);
+  });
+
+  test('keeps three pages at 9 pt', async ({ sheet }) => {
+    const content = await createSampleContent({ rowCount: THREE_PAGE_ROW_COUNT });
+    const report = await expectFaultlessFit(sheet, content, DEFAULT_DESIGN);
+    expect(report).toMatchObject({ pageCount: 3, bodySizePt: 9 });
   });
 
   test('prints 500 rows on framed pages', async ({ sheet }) => {
