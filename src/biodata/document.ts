@@ -1,4 +1,5 @@
 import type { Language } from '../i18n/language';
+import { MAX_PREVIEW_TEXT_LENGTH } from './limits';
 import type { CustomHeaderImage, PortraitId, Section } from './model';
 
 export interface DocumentRow {
@@ -28,4 +29,9 @@ export interface BiodataDocument {
   name: string;
   photoUri: string | null;
   sections: DocumentSection[];
+}
+
+export function exceedsPreviewLimit({ headerLine, title, name, sections }: BiodataDocument): boolean {
+  const values = sections.flatMap(({ rows }) => rows.map(({ value }) => value));
+  return [headerLine, title, name, ...values].some((text) => text.length > MAX_PREVIEW_TEXT_LENGTH);
 }

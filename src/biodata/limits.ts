@@ -3,6 +3,8 @@ export const MAX_VALUE_LENGTH = 300;
 export const MAX_LABEL_LENGTH = 40;
 export const MAX_TITLE_LINE_LENGTH = 40;
 export const MAX_HEADER_LINE_LENGTH = 60;
+/** Longer text is not laid out in the preview either, where it could block a cheap phone for many seconds. */
+export const MAX_PREVIEW_TEXT_LENGTH = 3_000;
 
 export const MIN_AGE = 18;
 export const MAX_AGE = 100;

@@ -15,7 +15,7 @@ const SUFFIXES: Readonly<Record<string, string>> = {
   राव: 'rao', बाई: 'bai', ताई: 'tai', देवी: 'devi', साहेब: 'saheb', कुमार: 'kumar', लाल: 'lal', दास: 'das',
   राम: 'ram', राज: 'raj', नाथ: 'nath', देव: 'dev', पाल: 'pal', चंद: 'chand', चंद्र: 'chandra',
   कांत: 'kant', दीप: 'deep', जीत: 'jeet', वीर: 'veer', श्री: 'shree', प्रकाश: 'prakash', प्रसाद: 'prasad',
-  प्रिया: 'priya', रत्न: 'ratna', मित्रा: 'mitra', वर्धन: 'vardhan', शील: 'shil', शीला: 'shila',
+  प्रिया: 'priya', रत्न: 'ratna', मणी: 'mani', मित्रा: 'mitra', वर्धन: 'vardhan', शील: 'shil', शीला: 'shila',
   सेन: 'sen', श्याम: 'shyam', लता: 'lata', कला: 'kala', जी: 'ji',
 };
 

@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { mergeBiodata } from '../biodata/merge';
 import type { Biodata } from '../biodata/model';
 import { biodataEdited, hasUnsavedEdits, saveFailed, saveSucceeded } from './biodatasSlice';
@@ -6,6 +7,9 @@ import { selectUnsavedIds } from './selectors';
 import { buildJournalKey, writePendingEdit } from './storage/journal';
 import { readBiodata, writeBiodata, type PhotoFiles } from './storage/repository';
 import type { AppThunk } from './types';
+
+/** A save that hangs for this long is shown as failed. If it finishes later, that clears the failure. */
+const SAVE_TIMEOUT_MS = 15_000;
 
 /** A change to picture references. Unlike an `Edit`, it takes effect only once it and its files are stored. */
 export interface PictureChange {
@@ -51,7 +55,7 @@ export function journalUnsavedEdits(): AppThunk<boolean> {
       }
       return true;
     } catch (error) {
-      // The edits stay in memory, and the save that follows shows its own failure.
+      // The edits stay in memory, and a failed save shows its own notice.
       monitor.reportError(error);
       return false;
     }
@@ -63,9 +67,10 @@ export function flushEdits(): AppThunk {
   return async (dispatch, getState, { device, monitor }) => {
     for (const id of selectUnsavedIds(getState())) {
       try {
-        await dispatch(saveBiodata(id));
+        await pTimeout(dispatch(saveBiodata(id)), { milliseconds: SAVE_TIMEOUT_MS });
       } catch (error) {
         monitor.reportError(error);
+        dispatch(journalUnsavedEdits());
         dispatch(saveFailed({ id, failure: device.isStorageFullError(error) ? 'storage-full' : 'unknown' }));
       }
     }

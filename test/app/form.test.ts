@@ -72,6 +72,12 @@ test('over-long text continues in a new row with one tap', async ({ app }) => {
   await expect(app.getElement('field-custom')).toHaveValue('शेवटचा');
 });
 
+test('a huge value gets a refusal in place of the preview', async ({ app, page }) => {
+  await app.getElement('field-expectations').fill('क'.repeat(3001));
+  await app.pressButtons('preview');
+  await expect(page.getByRole('alert')).toContainText('३००० पेक्षा जास्त अक्षरे');
+});
+
 test('a proofreading row opens its section and focuses its field', async ({ app }) => {
   await app.pressButtons('preview', 'proofread');
   await app.getElement('proofread-row').filter({ hasText: 'मूळ गाव' }).click();

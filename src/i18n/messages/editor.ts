@@ -18,6 +18,11 @@ export const EDITOR = {
   fixLater: { mr: 'नंतर दुरुस्त करू, पुढे चला', hi: 'बाद में ठीक करेंगे, आगे चलें', en: 'Go on, and fix it later' },
   saved: { mr: '✓ जतन झाले', hi: '✓ सहेजा गया', en: '✓ Saved' },
   page: { mr: 'बायोडाटाचे पान', hi: 'बायोडाटा का पन्ना', en: 'The biodata page' },
+  textTooLong: {
+    mr: 'एका ओळीत {limit} पेक्षा जास्त अक्षरे आहेत, म्हणून पान दाखवता येत नाही. ती ओळ लहान करा.',
+    hi: 'एक पंक्ति में {limit} से ज़्यादा अक्षर हैं, इसलिए पन्ना नहीं दिख सकता। उसे छोटा करें।',
+    en: 'One row has more than {limit} characters, so the page cannot be shown. Shorten it.',
+  },
   pageFailed: {
     mr: 'पान दाखवता आले नाही. तुमची माहिती सुरक्षित आहे.',
     hi: 'पन्ना दिखाया नहीं जा सका। आपकी जानकारी सुरक्षित है।',

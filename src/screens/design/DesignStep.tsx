@@ -11,7 +11,7 @@ import { COLUMN_STYLE } from '../../ui/Screen';
 import { useTranslate } from '../../ui/translation';
 import { useHost } from '../shared/appContext';
 import { Offscreen } from '../shared/Offscreen';
-import { RetryNotice } from '../shared/RetryNotice';
+import { PageFailureNotice } from '../shared/PageFailureNotice';
 import { useContentLoader } from '../shared/useContentLoader';
 import { useDocument } from '../shared/useDocument';
 import { DesignTile } from './DesignTile';
@@ -35,7 +35,13 @@ function DesignGallery(): ReactElement {
   );
   const requestedIds = designs.slice(firstIndex, lastIndex + 1 + PREFETCH_COUNT).map(({ id }) => id);
   const { sheet, view } = useSheet(useHost().SheetFrame, translate(EDITOR.page));
-  const thumbnails = useThumbnails(sheet, useContentLoader(useDocument()), requestedIds, THUMBNAIL_WIDTH_PX);
+  const biodataDocument = useDocument();
+  const thumbnails = useThumbnails(
+    sheet,
+    useContentLoader(biodataDocument),
+    requestedIds,
+    THUMBNAIL_WIDTH_PX,
+  );
 
   const trackVisibleRange = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
     const indexes = viewableItems.map(({ index }) => index ?? 0);
@@ -51,7 +57,7 @@ function DesignGallery(): ReactElement {
   return (
     <>
       {thumbnails.hasFailed && (
-        <RetryNotice message={translate(EDITOR.pageFailed)} onRetry={thumbnails.retry} />
+        <PageFailureNotice biodataDocument={biodataDocument} onRetry={thumbnails.retry} />
       )}
       <View style={styles.filters}>
         <ChoiceChips

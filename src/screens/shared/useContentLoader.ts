@@ -1,7 +1,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 import { useCallback, useMemo } from 'react';
-import type { BiodataDocument } from '../../biodata/document';
+import { exceedsPreviewLimit, type BiodataDocument } from '../../biodata/document';
 import { loadPictures, toSheetContent, type PictureReferences } from '../../export/sheetContent';
 import type { SheetContent } from '../../sheet/content';
 import { useHost } from './appContext';
@@ -15,6 +15,7 @@ export function useContentLoader(biodataDocument: BiodataDocument): () => Promis
   );
 
   return useCallback(async () => {
+    if (exceedsPreviewLimit(biodataDocument)) throw new RangeError('A text exceeds MAX_PREVIEW_TEXT_LENGTH');
     const { emblems, photoUri } = biodataDocument;
     try {
       return toSheetContent(biodataDocument, await loadPicturesOnce({ emblems, photoUri }));

@@ -11,7 +11,7 @@ import { useColors } from '../../ui/theme';
 import { useTranslate } from '../../ui/translation';
 import { useHost } from './appContext';
 import { useBiodata } from './BiodataScope';
-import { RetryNotice } from './RetryNotice';
+import { PageFailureNotice } from './PageFailureNotice';
 import { useAsyncValue } from './useAsyncValue';
 import { useContentLoader } from './useContentLoader';
 
@@ -42,7 +42,7 @@ export function usePageView(biodataDocument: BiodataDocument): PageView {
       testID={fit.value && 'page-shown'}
       style={[styles.fill, { backgroundColor: colors.surfaceVariant }]}
     >
-      {fit.hasFailed && <RetryNotice message={translate(EDITOR.pageFailed)} onRetry={fit.retry} />}
+      {fit.hasFailed && <PageFailureNotice biodataDocument={biodataDocument} onRetry={fit.retry} />}
       {pageCount !== undefined && pageCount > 1 && (
         <Notice testID="page-count" message={translate(PREVIEW.pageCount, { count: pageCount })} />
       )}
