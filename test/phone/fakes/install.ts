@@ -15,10 +15,7 @@ jest.mock('expo-print', () => jest.requireActual('./expoPrint'));
 jest.mock('expo-sharing', () => jest.requireActual('./expoSharing'));
 jest.mock('react-native-image-crop-picker', () => jest.requireActual('./imageCropPicker'));
 jest.mock('react-native-localize', () => jest.requireActual('./localize'));
-// expo-router's testing library installs this mock, which lacks functions that react-native-sortables calls.
-jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('react-native-webview', () => jest.requireActual('./webView'));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 if (Platform.OS === 'android')
   Object.defineProperty(Platform, 'Version', { get: () => fakePhone.androidApiLevel });

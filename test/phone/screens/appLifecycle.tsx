@@ -4,7 +4,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, jest } from '@jest/
 import { cleanupAsync, render } from 'expo-router/testing-library';
 import { readFileSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
-import { AppRegistry, ScrollView, TextInput } from 'react-native';
+import { AppRegistry, TextInput } from 'react-native';
 import { createPhoneHost } from '../../../phone/host';
 import type { Biodata } from '../../../src/biodata/model';
 import { listPhotoUris } from '../../../src/biodata/photoUris';
@@ -77,8 +77,6 @@ export function registerAppHooks(): void {
       now: new Date(`${SAMPLE_TODAY}T12:00`),
       doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
     });
-    // Reanimated warns about a scroll view that has no native tag.
-    jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
     jest.mocked(TextInput.prototype.focus).mockClear();
     consoleError.mockClear();
     fakePhone.renderPdf = (options) => callChromium('printHtml', options);

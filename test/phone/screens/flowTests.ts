@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import { decodeDataUri } from '../../../src/sheet/dataUri';
 import { readMetadata } from '../../contract/pictures';
@@ -19,6 +19,7 @@ import {
   waitUntilIdle,
 } from './gestures';
 import { listSavedFiles, readPreviewText, readSavedPdf, readSharedPdf } from './outputs';
+import { listStrayStrings } from './strayStrings';
 import { waitUntil } from './waitUntil';
 
 const sample = createSampleBiodata();
@@ -89,12 +90,34 @@ export function defineFlowTests(): void {
     expect(width / height).toBeCloseTo(210 / 297);
   });
 
+  test('a row is dragged by its handle', async () => {
+    await launchAtForm(sample);
+    await pressButtons('section-personal', 'section-contact');
+    for (const row of screen.getAllByTestId(/^row-/))
+      fireEvent(row, 'layout', { nativeEvent: { layout: { height: 100 } } });
+    const handle = screen.getByTestId('drag-phone', { includeHiddenElements: true });
+    fireEvent(handle, 'responderGrant', { nativeEvent: { pageY: 400 } });
+    fireEvent(handle, 'responderMove', { nativeEvent: { pageY: 300 } });
+    fireEvent(handle, 'responderRelease');
+    expect(listTexts(/^label-/)).toEqual(['मोबाईल', 'पत्ता', 'दुसरा मोबाईल', 'ईमेल']);
+  });
+
   test('a proofreading row opens its section and focuses its field', async () => {
     await launchAtPreview(sample);
     await pressButtons('proofread');
     fireEvent.press(await findElement('proofread-row', 'मूळ गाव'));
     expect(await readInputValue('field-nativeVillage')).toContain('देवळी');
     await waitUntil(() => expect(getFocusedTestId()).toBe('field-nativeVillage'));
+  });
+
+  test('no step from Home to Share renders a string outside a Text', async () => {
+    await storeBiodatas(sample);
+    await launchApp();
+    for (const testId of ['card', 'next', 'next', 'next', 'next', 'proofread', 'share', 'dialog-close']) {
+      await findElement(testId);
+      expect(listStrayStrings()).toEqual([]);
+      await pressButtons(testId);
+    }
   });
 
   describeOn('android', 'hardware Back', () => {

@@ -12,7 +12,7 @@ function getText(node: Element | string): string {
 }
 
 /** Returns the text of each element that has `testId`, without waiting. */
-export function listTexts(testId: string): string[] {
+export function listTexts(testId: string | RegExp): string[] {
   return screen.queryAllByTestId(testId).map(getText);
 }
 
