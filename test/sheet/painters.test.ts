@@ -34,18 +34,30 @@ const BOX_STYLES = [
 
 test.use({ viewport: { width: 800, height: 1130 } });
 
-test('the canvas and PDF painters draw boxes and SVG as the browser does', async ({ page }) => {
+test.beforeEach(async ({ page }) => {
   await page.setContent(`<body style="margin: 0"><div class="page" style="width: 595pt; height: 841pt; background: white">
     <img style="width: 720px; height: 540px; padding: 8px; border: 4px solid" src="data:image/svg+xml,${encodeURIComponent(SVG)}">
     ${BOX_STYLES.map((style) => `<div style="margin: 30px; width: 300px; height: 90px; ${style}"></div>`).join('')}
   </div>`);
-  const screenshot = await page.locator('.page').screenshot();
   const { outputFiles } = await build({
     entryPoints: ['test/sheet/paintersPage.ts'],
     bundle: true,
     write: false,
   });
   await page.addScriptTag({ content: outputFiles[0]!.text });
+});
+
+test('an SVG rewritten for printing looks like the original', async ({ page }) => {
+  const screenshot = await page.locator('.page').screenshot();
+
+  await page.evaluate(() => window.showPrintSvg());
+
+  const printScreenshot = await page.locator('.page').screenshot();
+  expect(await countDifferentPixels(screenshot, printScreenshot)).toBeLessThanOrEqual(MAX_DIFFERENT_PIXELS);
+});
+
+test('the canvas and PDF painters draw boxes and SVG as the browser does', async ({ page }) => {
+  const screenshot = await page.locator('.page').screenshot();
 
   const { jpegUri, pdfBase64 } = await page.evaluate(() => window.paintPage());
 

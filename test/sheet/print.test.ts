@@ -12,6 +12,7 @@ import {
   listValues,
   MARKUP_TEXT,
 } from '../support/sheetHarnessInputs';
+import { MAX_PDF_BYTES } from '../support/sheetHarnessPixels';
 import { test } from './sharedSheet';
 
 /** Runs phone/printer.ts with its native modules replaced, and returns what it passes to expo-print. */
@@ -107,6 +108,14 @@ test.describe('the arguments of expo-print', () => {
     expect(streams).toEqual(expectedStreams);
   });
 });
+
+for (const designId of ['rangoli', 'suvarna', 'paithani']) {
+  test(`the ornate design ${designId} prints within the size limit`, async ({ browser, sheet }) => {
+    const html = await sheet.freezeHtml({ ...(await createSampleInput()), designId });
+
+    expect((await printFrozenHtml(browser, html)).length).toBeLessThanOrEqual(MAX_PDF_BYTES);
+  });
+}
 
 test('in a browser, Print opens the dialog for the pages once their fonts are loaded', async ({ page }) => {
   await openSheet(page);

@@ -18,8 +18,8 @@ export function getImageUri(image: HTMLImageElement): string {
 }
 
 /** Returns a copy of a staged page whose drawings are SVG images again. */
-export function cloneWithVectorDrawings(page: HTMLElement, ownerDocument = document): HTMLElement {
-  const copy = ownerDocument.importNode(page, true);
+export function cloneWithVectorDrawings(page: HTMLElement): HTMLElement {
+  const copy = page.cloneNode(true) as HTMLElement;
   for (const image of listDrawings(copy)) {
     image.src = getImageUri(image);
     delete image.dataset.svgUri;

@@ -5,7 +5,7 @@ import { getImageRect } from './scene/images';
 export const PRINT_SCALE = 300 / 96;
 const PICTURE_QUALITY = 0.82;
 /** For all the pictures of a document. It leaves room for fonts and frames in a PDF of 210 KB. */
-const MAX_TOTAL_BYTES = 140_000;
+const MAX_TOTAL_BYTES = 120_000;
 
 function getPrintSize(picture: HTMLImageElement): { width: number; height: number } {
   const printWidth = getImageRect(picture, picture.getBoundingClientRect()).width * PRINT_SCALE;
