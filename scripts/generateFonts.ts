@@ -1,10 +1,13 @@
 // Subsets each face, and writes it as a module with a WOFF data URI, which the app imports on demand.
+// Also bundles HarfBuzz, which shapes those faces for the browser's PDF.
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { build } from 'esbuild';
 import { create, type Font } from 'fontkit';
 import subsetFont from 'subset-font';
 import { FACES, type Face, type FontId } from '../src/designs/fonts';
 
 const OUTPUT_DIRECTORY = 'src/sheet/generated/fonts';
+const HARFBUZZ_OUTPUT_DIRECTORY = 'web/pdf/generated';
 
 interface FontSource {
   packageName: string;
@@ -25,7 +28,6 @@ const FONT_SOURCES: Record<FontId, FontSource> = {
     boldStyle: '700Bold',
   },
   mukta: { packageName: 'mukta', filePrefix: 'Mukta', boldStyle: '700Bold' },
-  hind: { packageName: 'hind', filePrefix: 'Hind', boldStyle: '600SemiBold' },
   baloo: { packageName: 'baloo-2', filePrefix: 'Baloo2', boldStyle: '700Bold' },
   poppins: { packageName: 'poppins', filePrefix: 'Poppins', boldStyle: '600SemiBold' },
   kalam: { packageName: 'kalam', filePrefix: 'Kalam', boldStyle: '700Bold' },
@@ -100,4 +102,20 @@ async function generateFonts(): Promise<void> {
   );
 }
 
+async function bundleHarfBuzz(): Promise<void> {
+  await build({
+    entryPoints: ['web/pdf/harfbuzzEntry.ts'],
+    outfile: `${HARFBUZZ_OUTPUT_DIRECTORY}/harfbuzz.js`,
+    bundle: true,
+    format: 'esm',
+    target: 'es2020',
+    loader: { '.wasm': 'binary' },
+    // harfbuzzjs requires this module only when it runs in Node.
+    external: ['fs'],
+    define: { process: 'undefined' },
+  });
+  await writeFile(`${HARFBUZZ_OUTPUT_DIRECTORY}/harfbuzz.d.ts`, "export * from '../harfbuzzEntry';\n");
+}
+
 void generateFonts();
+void bundleHarfBuzz();

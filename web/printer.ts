@@ -21,12 +21,11 @@ async function printHtml(html: string): Promise<void> {
 }
 
 export const printer: Printer = {
-  async preparePdf(sheet, input) {
+  async preparePdf() {
     try {
-      const { shapeAhead } = await import('./pdf');
-      await shapeAhead(await sheet.readScene(input), input.content.language);
+      await import('./pdf');
     } catch {
-      // createPdf repeats each of these steps, and reports a failure.
+      // createPdf repeats the import, and reports a failure.
     }
   },
 

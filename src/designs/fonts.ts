@@ -1,5 +1,5 @@
 /** Families with CSS weights 400 and 700. */
-export const BODY_FONT_IDS = ['noto-sans', 'noto-serif', 'mukta', 'hind'] as const;
+export const BODY_FONT_IDS = ['noto-sans', 'noto-serif', 'mukta'] as const;
 /** Families with CSS weight 700 only. */
 export const DISPLAY_FONT_IDS = ['baloo', 'poppins', 'kalam', 'inknut'] as const;
 

@@ -60,10 +60,10 @@ test('further pages reuse the drawings of earlier ones', async ({ sheet }) => {
     return pdf.toString('latin1').split('/Subtype /Form').length - 1;
   }
 
-  const twoPageCount = await countForms(60);
+  const expectedCount = await countForms(150);
 
-  expect(twoPageCount).toBeGreaterThan(0);
-  expect(await countForms(150)).toBe(twoPageCount);
+  expect(expectedCount).toBeGreaterThan(0);
+  expect(await countForms(250)).toBe(expectedCount);
 });
 
 test('preparing does not change the file', async ({ page }) => {

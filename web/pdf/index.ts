@@ -1,3 +1,2 @@
-// Import this module only on demand: it pulls in pdfkit and fontkit.
-export { shapeAhead } from './shapeAhead';
+// Import this module only on demand: it pulls in pdfkit, fontkit and HarfBuzz.
 export { writePdf } from './writePdf';

@@ -1,14 +1,21 @@
-import { create, type Font, type GlyphRun } from 'fontkit';
+import type { HarfBuzz } from 'harfbuzzjs/hbjs.js';
 import type { Language } from '../../src/i18n/language';
-import { decodeDataUri } from '../../src/sheet/dataUri';
-import { loadFace } from '../../src/sheet/loadFace';
+import { getTextsByCluster } from './clusterTexts';
+import { loadHarfBuzz } from './generated/harfbuzz';
 
-/** OpenType language tags. Marathi has its own forms of ल and श. */
-const LANGUAGE_TAGS: Record<Language, string> = { mr: 'MAR ', hi: 'HIN ', en: 'ENG ' };
+/** HB_BUFFER_CLUSTER_LEVEL_CHARACTERS: a reordered vowel sign keeps its own offset into the text. */
+const CLUSTER_LEVEL_CHARACTERS = 2;
 
-type ShapedWord = Pick<GlyphRun, 'glyphs' | 'positions'>;
+/** Lengths are in font units. */
+export interface ShapedText {
+  /** `codePoints` are the characters that the glyph stands for. */
+  glyphs: { id: number; advanceWidth: number; codePoints: number[] }[];
+  positions: { xAdvance: number; xOffset: number; yOffset: number }[];
+}
 
-const shapingFontsByKey = new Map<string, Font>();
+export type WordShaper = (word: string, language: Language) => ShapedText;
+
+let harfbuzzPromise: Promise<HarfBuzz> | undefined;
 
 /** Splits `word` between Latin and Devanagari. Digits and punctuation stay with the preceding letters. */
 export function splitScriptRuns(word: string): string[] {
@@ -17,29 +24,46 @@ export function splitScriptRuns(word: string): string[] {
   );
 }
 
-function shapeWord(font: Font, word: string, language: Language): ShapedWord {
-  const runs = splitScriptRuns(word).map((text) => font.layout(text, [], null, LANGUAGE_TAGS[language]));
-  return { glyphs: runs.flatMap((run) => run.glyphs), positions: runs.flatMap((run) => run.positions) };
+function listCodePoints(text: string): number[] {
+  return Array.from(text, (character) => character.codePointAt(0) ?? 0);
 }
 
-function createShapingFont(woffDataUri: string, language: Language): Font {
-  const font = create(decodeDataUri(woffDataUri)) as Font;
-  const shapedWords = new Map<string, ShapedWord>();
+/** Resolves to a function that shapes a word in the TrueType font `sfnt`. */
+export async function createWordShaper(sfnt: Uint8Array): Promise<WordShaper> {
+  harfbuzzPromise ??= loadHarfBuzz();
+  const harfbuzz = await harfbuzzPromise;
+  const font = harfbuzz.createFont(harfbuzz.createFace(harfbuzz.createBlob(sfnt), 0));
 
-  function getShapedWord(word: string): ShapedWord {
-    const shaped = shapedWords.get(word) ?? shapeWord(font, word, language);
-    shapedWords.set(word, shaped);
-    // pdfkit modifies the positions that it is given.
-    return { glyphs: shaped.glyphs, positions: shaped.positions.map((position) => ({ ...position })) };
+  function shapeRun(text: string, language: Language): ShapedText {
+    const buffer = harfbuzz.createBuffer();
+    buffer.addText(text);
+    buffer.setLanguage(language);
+    buffer.setClusterLevel(CLUSTER_LEVEL_CHARACTERS);
+    buffer.setFlags(['REMOVE_DEFAULT_IGNORABLES']);
+    buffer.guessSegmentProperties();
+    harfbuzz.shape(font, buffer);
+    const infos = buffer.getGlyphInfos();
+    const positions = buffer.getGlyphPositions();
+    buffer.destroy();
+
+    const clusters = infos.map(({ cluster }) => cluster);
+    const textsByCluster = getTextsByCluster(text, clusters);
+    return {
+      glyphs: infos.map(({ codepoint: id, cluster }) => ({
+        id,
+        advanceWidth: font.glyphHAdvance(id),
+        codePoints: listCodePoints(textsByCluster.get(cluster) ?? ''),
+      })),
+      positions: positions.map((position) => ({
+        xAdvance: position.x_advance,
+        xOffset: position.x_offset,
+        yOffset: position.y_offset,
+      })),
+    };
   }
 
-  return Object.create(font, { layout: { value: getShapedWord } });
-}
-
-/** Resolves to a font whose `layout` shapes a word by script runs, in `language`, and caches the result. */
-export async function loadShapingFont(faceId: string, language: Language): Promise<Font> {
-  const key = `${faceId}/${language}`;
-  const font = shapingFontsByKey.get(key) ?? createShapingFont(await loadFace(faceId), language);
-  shapingFontsByKey.set(key, font);
-  return font;
+  return (word, language) => {
+    const runs = splitScriptRuns(word).map((text) => shapeRun(text, language));
+    return { glyphs: runs.flatMap((run) => run.glyphs), positions: runs.flatMap((run) => run.positions) };
+  };
 }

@@ -10,9 +10,9 @@ import {
   type SceneItem,
 } from '../../src/sheet/scene';
 import { drawWord } from './drawWord';
+import { loadPdfFont } from './loadPdfFont';
 import { createDocument, drawForm, registerFont, type Form, type Pdf } from './pdfkitInternals';
 import { recordSvg } from './recordSvg';
-import { loadShapingFont } from './shaping';
 
 type ImagePainter = (rect: Rect) => void;
 
@@ -53,7 +53,7 @@ function drawItem(pdf: Pdf, item: SceneItem<number>, imagePainters: ImagePainter
 export async function writePdf(scene: Scene, content: DocumentInfo): Promise<Uint8Array> {
   const pdf = createDocument(getDocumentTitle(content), content.language);
   const faceIds = new Set(listWords(scene).map((word) => word.faceId));
-  for (const faceId of faceIds) registerFont(pdf, faceId, await loadShapingFont(faceId, content.language));
+  for (const faceId of faceIds) registerFont(pdf, faceId, await loadPdfFont(faceId, content.language));
   const imagePainters = scene.imageUris.map((uri) => createImagePainter(pdf, uri));
 
   for (const items of scene.pages) {

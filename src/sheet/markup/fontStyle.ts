@@ -11,7 +11,6 @@ const FONT_METRICS: Record<FontId, { scale: number; shift: number }> = {
   'noto-sans': { scale: 1, shift: 0.08 },
   'noto-serif': { scale: 1, shift: 0.17 },
   mukta: { scale: 1.04, shift: 0.06 },
-  hind: { scale: 1.04, shift: 0.09 },
   baloo: { scale: 1.06, shift: 0.08 },
   poppins: { scale: 0.95, shift: 0.04 },
   kalam: { scale: 1.06, shift: 0.1 },
@@ -23,7 +22,6 @@ const LINE_HEIGHTS: Record<BodyFontId, number> = {
   'noto-sans': 1.33,
   'noto-serif': 1.33,
   mukta: 1.26,
-  hind: 1.3,
 };
 
 /** Latin letters look larger than Devanagari of the same size. */
