@@ -17,7 +17,7 @@ const METHODS: { [Name in MethodName]: (params: MethodParams<Name>) => Promise<M
     return null;
   },
   async renderThumbnail({ input, widthPx }) {
-    const { pages } = await getFittedPages(input, { firstPageOnly: true });
+    const { pages } = await getFittedPages(input, { firstPageOnly: true, sizeTolerancePt: 1 });
     return renderJpeg(pages[0], widthPx);
   },
   renderJpegs: async ({ input }) => (await getFittedPages(input)).pages.map((page) => renderJpeg(page)),

@@ -7,7 +7,7 @@ import type { PageInput } from '../protocol';
 import type { Scene } from '../scene';
 import { resolveContent } from './assets';
 import { deferDrawings } from './deferredDrawings';
-import { layOutPages } from './layout';
+import { layOutPages, type LayoutOptions } from './layout';
 
 export interface FittedPages {
   design: Design;
@@ -37,10 +37,7 @@ function waitForImage(image: HTMLImageElement): Promise<unknown> {
 }
 
 /** Reuses the previous layout when the arguments are equal, as for an export that follows the preview. */
-export async function getFittedPages(
-  input: PageInput,
-  options = { firstPageOnly: false },
-): Promise<FittedPages> {
+export async function getFittedPages(input: PageInput, options: LayoutOptions = {}): Promise<FittedPages> {
   const key = JSON.stringify([input, options]);
   if (cachedLayout?.key === key) return cachedLayout.fittedPages;
 

@@ -3,7 +3,7 @@ import { getElement } from './elements';
 
 const STEP_PT = 0.5;
 /** The size at which a typical biodata fits most designs. */
-const INITIAL_SIZE_PT = 12;
+export const INITIAL_SIZE_PT = 12;
 const MAX_TWO_PAGE_SIZE_PT = 12;
 
 function roundToStep(sizePt: number): number {
@@ -25,8 +25,9 @@ export function measureFillRatio(page: HTMLElement): number {
 /**
  * Sets and returns the largest body size at which `page` fits. If none fits, it sets the minimum and returns
  * null. This is an interpolation search: each fill ratio predicts the next size, so two or three layouts do.
+ * It also stops at a fitting size that is less than `tolerancePt` below the predicted one.
  */
-export function fitBodySize(page: HTMLElement, maxSizePt: number): number | null {
+export function fitBodySize(page: HTMLElement, maxSizePt: number, tolerancePt: number): number | null {
   let fittingSizePt: number | null = null;
   let lowPt = MIN_BODY_SIZE_PT;
   let highPt = maxSizePt;
@@ -43,6 +44,7 @@ export function fitBodySize(page: HTMLElement, maxSizePt: number): number | null
       highPt = sizePt - STEP_PT;
     }
     estimatePt = sizePt / fillRatio;
+    if (fillRatio <= 1 && estimatePt - sizePt < tolerancePt) break;
   }
 
   setBodySize(page, fittingSizePt ?? MIN_BODY_SIZE_PT);

@@ -3,6 +3,13 @@ import type { FitResult, SheetContent } from '../../content';
 import { getImageSource, type ImageKey } from '../../markup';
 import { fitMultiplePages, fitSinglePage } from './pagination';
 
+export interface LayoutOptions {
+  /** Later pages are neither kept nor counted. */
+  firstPageOnly?: boolean;
+  /** Saves layouts by accepting a single page whose body size is up to about this much below the largest. */
+  sizeTolerancePt?: number;
+}
+
 function assignImageSources(container: HTMLElement, content: SheetContent, design: Design): void {
   for (const image of container.querySelectorAll('img')) {
     image.src = getImageSource(image.dataset.image as ImageKey, content, design);
@@ -11,16 +18,17 @@ function assignImageSources(container: HTMLElement, content: SheetContent, desig
 
 /**
  * Replaces the children of `container` with fitted pages. `SHEET_CSS` must be installed, the fonts loaded and
- * `container` unscaled. With `firstPageOnly`, later pages are neither kept nor counted.
+ * `container` unscaled.
  */
 export function layOutPages(
   container: HTMLElement,
   content: SheetContent,
   design: Design,
-  { firstPageOnly = false }: { firstPageOnly?: boolean } = {},
+  { firstPageOnly = false, sizeTolerancePt = 0 }: LayoutOptions = {},
 ): FitResult {
   const request = { container, content, design };
-  const bodySizePt = fitSinglePage(request) ?? fitMultiplePages(request, firstPageOnly ? 1 : Infinity);
+  const bodySizePt =
+    fitSinglePage(request, sizeTolerancePt) ?? fitMultiplePages(request, firstPageOnly ? 1 : Infinity);
 
   for (const page of container.children) page.classList.add('is-justified');
   assignImageSources(container, content, design);

@@ -1,7 +1,7 @@
 import type { Design } from '../../../designs/design';
 import type { SheetContent } from '../../content';
 import { getMaxBodySizePt, renderContinuationPage, renderFirstPage } from '../../markup';
-import { findTwoPageSizePt, fitBodySize, measureFillRatio, setBodySize } from './bodySize';
+import { findTwoPageSizePt, fitBodySize, INITIAL_SIZE_PT, measureFillRatio, setBodySize } from './bodySize';
 import { takeCandidateRows } from './candidateRows';
 import { listElements } from './elements';
 import { removeOverflow } from './overflow';
@@ -14,9 +14,11 @@ interface PageRequest {
   design: Design;
 }
 
-function appendPage(container: HTMLElement, html: string): HTMLElement {
+/** Measures text widths at `sizePt`, since each further size makes the browser shape all the text again. */
+function appendPage(container: HTMLElement, html: string, sizePt: number): HTMLElement {
   container.insertAdjacentHTML('beforeend', html);
   const page = container.lastElementChild as HTMLElement;
+  setBodySize(page, sizePt);
   applyTextWidths(page);
   return page;
 }
@@ -36,8 +38,8 @@ function buildPages(
       pageNumber === 1
         ? renderFirstPage(pageContent, design)
         : renderContinuationPage(pageContent, design, pageNumber),
+      sizePt,
     );
-    setBodySize(page, sizePt);
     remainingSections = removeOverflow(page, remainingSections);
     if (remainingSections.length === 0) return true;
   }
@@ -53,11 +55,14 @@ function fitsTwoPages(request: PageRequest, sizePt: number): boolean {
 }
 
 /** Builds one page and returns its body size, or null if the content overflows it at the minimum size. */
-export function fitSinglePage({ container, content, design }: PageRequest): number | null {
+export function fitSinglePage(
+  { container, content, design }: PageRequest,
+  tolerancePt: number,
+): number | null {
   if (takeCandidateRows(content.sections) !== content.sections) return null;
   container.textContent = '';
-  const page = appendPage(container, renderFirstPage(content, design));
-  return fitBodySize(page, getMaxBodySizePt(content, design));
+  const page = appendPage(container, renderFirstPage(content, design), INITIAL_SIZE_PT);
+  return fitBodySize(page, getMaxBodySizePt(content, design), tolerancePt);
 }
 
 /**
@@ -65,7 +70,12 @@ export function fitSinglePage({ container, content, design }: PageRequest): numb
  * pages, or the minimum if it needs more.
  */
 export function fitMultiplePages(request: PageRequest, maxPageCount: number): number {
-  const sizePt = findTwoPageSizePt((candidatePt) => fitsTwoPages(request, candidatePt));
-  buildPages(request, sizePt, maxPageCount);
+  let didLastAttemptFit = false;
+  const sizePt = findTwoPageSizePt((candidatePt) => {
+    didLastAttemptFit = fitsTwoPages(request, candidatePt);
+    return didLastAttemptFit;
+  });
+  if (!didLastAttemptFit) buildPages(request, sizePt, maxPageCount);
+  for (const page of listElements(request.container, '.page').slice(maxPageCount)) page.remove();
   return sizePt;
 }
