@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 /** Android 10 and older need WRITE_EXTERNAL_STORAGE to pick a photo and to save to the gallery. */
-const EXPECTED_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'].map(
+const EXPECTED_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'INTERNET', 'WRITE_EXTERNAL_STORAGE'].map(
   (name) => `android.permission.${name}`,
 );
 

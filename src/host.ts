@@ -109,6 +109,8 @@ export interface Device {
   getLanguageCode(): string | undefined;
   /** Tells a browser's screen reader which language the interface is in. */
   declareLanguage?(languageCode: string): void;
+  /** Makes a browser's Back call `listener` instead. On a phone, a `Modal` receives Back itself. */
+  interceptBack?(listener: () => void): Unsubscribe;
   /** Returns a random UUID. */
   createId(): string;
   /** Calls `listener` with the current state and on each change. `false` means certainly offline. */

@@ -8,6 +8,16 @@ export const device: Device = {
     document.documentElement.lang = languageCode;
   },
 
+  interceptBack(listener) {
+    // Older browsers have no Navigation API. There Back leaves the screen, which also closes its dialog.
+    if (!window.navigation) return () => {};
+    return listenTo<NavigateEvent>(window.navigation, ['navigate'], (event) => {
+      if (event.navigationType !== 'traverse' || !event.cancelable) return;
+      event.preventDefault();
+      listener();
+    });
+  },
+
   createId: () => crypto.randomUUID(),
 
   watchOnline(listener) {

@@ -29,9 +29,13 @@ export function exceedsLength(text: string, maxLength: number): boolean {
   return countCharacters(normalizeText(text)) > maxLength;
 }
 
+export function removeCopyNumber(text: string): string {
+  return text.replace(/ ?\(\d{1,3}\)$/, '');
+}
+
 /** Returns the first of `text (2)`, `text (3)`, … that is not in `existingTexts`. */
 export function appendCopyNumber(text: string, existingTexts: ReadonlySet<string>): string {
-  const stem = text.replace(/ ?\(\d{1,3}\)$/, '');
+  const stem = removeCopyNumber(text);
   for (let copyNumber = 2; ; copyNumber++) {
     const candidate = `${stem} (${copyNumber})`.trim();
     if (!existingTexts.has(candidate)) return candidate;

@@ -1,5 +1,5 @@
 import type { Biodata } from './model';
-import { appendCopyNumber, normalizeText } from './text';
+import { appendCopyNumber, normalizeText, removeCopyNumber } from './text';
 
 export function getPersonName(biodata: Biodata): string {
   return normalizeText(biodata.fields.find((field) => field.key === 'name')?.value ?? '');
@@ -13,4 +13,9 @@ export function getDisplayTitle(biodata: Biodata): string {
 /** Returns the title of `biodata` with the first copy number that no other card has. */
 export function buildCopyTitle(biodata: Biodata, existingBiodatas: readonly Biodata[]): string {
   return appendCopyNumber(getDisplayTitle(biodata), new Set(existingBiodatas.map(({ title }) => title)));
+}
+
+/** Tells whether the title is only the person's name with a copy number. */
+export function hasCopyTitle(biodata: Biodata): boolean {
+  return biodata.title !== '' && removeCopyNumber(biodata.title) === getPersonName(biodata);
 }

@@ -1,7 +1,6 @@
 import { getDesign } from '../designs/catalogue';
 import type { OutputFile, Printer } from '../host';
 import type { Sheet, SheetInput } from '../sheet/sheet';
-import { buildBaseName } from './fileName';
 
 const MIME_TYPES = {
   pdf: 'application/pdf',
@@ -38,12 +37,12 @@ async function renderFormat(
 /** Resolves to one file, or for JPG to one numbered file a page. */
 export async function createFiles(
   format: FileFormat,
+  baseName: string,
   input: SheetInput,
   sheet: Sheet,
   printer: Printer,
 ): Promise<OutputFile[]> {
   const contents = await renderFormat(format, input, sheet, printer);
-  const baseName = buildBaseName(input.content.name, input.content.language);
   return contents.map((bytes, index) => {
     const pageSuffix = contents.length > 1 ? ` ${index + 1}` : '';
     return { name: `${baseName}${pageSuffix}.${format}`, mimeType: MIME_TYPES[format], bytes };

@@ -8,11 +8,13 @@ const MAX_NAME_LENGTH = 50;
 const WORD = /[\p{L}\p{M}\p{N}\u200C\u200D]+/gu;
 
 /** Returns the file name without its extension. A long name is shortened by whole words. */
-export function buildBaseName(personName: string, language: Language): string {
+export function buildBaseName(personName: string, language: Language, { hasOmissions = false } = {}): string {
   const words: string[] = [];
   for (const word of personName.match(WORD) ?? []) {
     if (countCharacters([...words, word].join(' ')) > MAX_NAME_LENGTH) break;
     words.push(word);
   }
-  return [...words, PAGE_WORDS.fileNameSuffix[language]].join(' ');
+  // A copy with omissions is named differently, so that it is not mistaken for the full one.
+  const suffix = hasOmissions ? PAGE_WORDS.shortFileNameSuffix : PAGE_WORDS.fileNameSuffix;
+  return [...words, suffix[language]].join(' ');
 }

@@ -1,6 +1,7 @@
 // One action for each editing gesture. They change the biodata in memory; autosave stores it.
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Biodata, Field } from '../biodata/model';
+import { hasCopyTitle } from '../biodata/titles';
 
 type Options = Pick<
   Biodata,
@@ -18,7 +19,10 @@ const editSlice = createSlice({
     },
     fieldChanged(biodata, { payload: field }: PayloadAction<Field>) {
       const index = findFieldIndex(biodata, field.id);
-      if (index !== -1) biodata.fields[index] = field;
+      if (index === -1) return;
+      // A duplicate that is renamed for a sibling must not keep the first child's name on its card.
+      if (field.key === 'name' && hasCopyTitle(biodata)) biodata.title = '';
+      biodata.fields[index] = field;
     },
     fieldVisibilityChanged(biodata, { payload }: PayloadAction<{ fieldId: string; hidden: boolean }>) {
       const field = biodata.fields[findFieldIndex(biodata, payload.fieldId)];

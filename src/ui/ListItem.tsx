@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CircleDotIcon, CircleIcon, type Icon } from './icons';
+import { CircleCheckIcon, CircleIcon, type Icon } from './icons';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { GUTTER, useColors, type ColorName } from './theme';
@@ -45,7 +45,7 @@ export function RadioItem({
       {...props}
       role="radio"
       aria-checked={isSelected}
-      icon={isSelected ? CircleDotIcon : CircleIcon}
+      icon={isSelected ? CircleCheckIcon : CircleIcon}
       style={isSelected && { backgroundColor: colors.primaryContainer }}
     />
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CircleAlertIcon, InfoIcon } from './icons';
 import { Text } from './Text';
 import { GUTTER, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: {
@@ -32,12 +33,13 @@ interface Props {
 /** A message that stays on screen and is announced to screen readers. */
 export function Notice({ message, tone = 'info', testID, children }: Props): ReactElement {
   const colors = useColors();
+  useAnnouncement(message);
   const { ToneIcon, role, background, foreground } = TONES[tone];
   return (
     <View testID={testID} style={[styles.notice, { backgroundColor: colors[background] }]}>
       <View style={styles.message}>
         <ToneIcon color={colors[foreground]} size={22} />
-        <Text role={role} aria-live="polite" variant="hint" color={foreground} selectable style={styles.text}>
+        <Text role={role} variant="hint" color={foreground} selectable style={styles.text}>
           {message}
         </Text>
       </View>

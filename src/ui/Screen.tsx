@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON } from '../i18n/messages/common';
@@ -19,6 +19,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** A notice that every screen shows under its app bar, where the keyboard cannot cover it. */
+export const AppNoticeContext = createContext<ReactNode>(null);
+
 function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
@@ -29,9 +32,14 @@ export function Screen({ title, status, leading, actions, tabs, children }: Prop
   const translate = useTranslate();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const appNotice = useContext(AppNoticeContext);
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
       <View role="banner" style={[sideInsets, { paddingTop: insets.top, backgroundColor: colors.appBar }]}>
         <View style={styles.appBar}>
           {leading ?? (
@@ -54,6 +62,7 @@ export function Screen({ title, status, leading, actions, tabs, children }: Prop
         {tabs}
       </View>
       <View role="main" style={[styles.fill, sideInsets, { paddingBottom: insets.bottom }]}>
+        {appNotice}
         {children}
       </View>
     </KeyboardAvoidingView>

@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from './Text';
 import { CORNER_RADIUS, MIN_TARGET_SIZE, TEXT_STYLES, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -45,8 +46,9 @@ export function Input({ label, isInvalid = false, style, ...props }: InputProps)
 }
 
 export function ErrorText({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
-    <Text role="alert" aria-live="polite" variant="compact" color="error">
+    <Text role="alert" variant="compact" color="error">
       {message}
     </Text>
   );

@@ -12,7 +12,7 @@ export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-do
 export { default as ChevronUpIcon } from 'lucide-react-native/icons/chevron-up';
 export { default as CircleIcon } from 'lucide-react-native/icons/circle';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
-export { default as CircleDotIcon } from 'lucide-react-native/icons/circle-dot';
+export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-check';
 export { default as HelpIcon } from 'lucide-react-native/icons/circle-question-mark';
 export { default as ClipboardPasteIcon } from 'lucide-react-native/icons/clipboard-paste';
 export { default as CopyIcon } from 'lucide-react-native/icons/copy';

@@ -24,9 +24,9 @@ export const DARK_THEME: AppTheme = {
 export const TEXT_STYLES = {
   title: { fontSize: 20, lineHeight: 30, fontWeight: '700' },
   large: { fontSize: 22, lineHeight: 33 },
-  label: { fontSize: 18, lineHeight: 27, fontWeight: '600' },
+  label: { fontSize: 18, lineHeight: 27, fontWeight: '700' },
   body: { fontSize: 18, lineHeight: 27 },
-  compact: { fontSize: 16, lineHeight: 24, fontWeight: '600' },
+  compact: { fontSize: 16, lineHeight: 24, fontWeight: '700' },
   hint: { fontSize: 15, lineHeight: 23 },
   caption: { fontSize: 13, lineHeight: 20 },
 } as const;

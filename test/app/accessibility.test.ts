@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { createSampleBiodata, updateField } from '../support/sampleBiodata';
 import { expect, test } from './fixtures';
 
@@ -25,9 +24,10 @@ const TOUR = [
   ['next', 'thumbnail'],
   ['next', 'page-shown'],
   ['save-word', 'save-docx'],
-  ['save-docx', 'backup-suggestion'],
+  ['save-docx', 'toast'],
   ['toast-close', 'share', 'share-jpg'],
   ['dialog-close', 'proofread', 'proofread-row'],
+  ['home', 'backup-suggestion'],
 ];
 
 /** Runs in the page: lists controls that are under 48 px, or stick out of the viewport's sides. */
@@ -58,6 +58,7 @@ for (const [locale, colorScheme] of [
       page,
     }) => {
       test.slow();
+      await page.addInitScript({ path: 'node_modules/axe-core/axe.min.js' });
       await app.openApp('/', updateField(createSampleBiodata({ rowCount: 10 }), 'phone', { value: '90000' }));
       await app.setOnline(true);
       await page.evaluate(() =>
@@ -66,9 +67,7 @@ for (const [locale, colorScheme] of [
       for (const stop of TOUR) {
         await app.pressButtons(...stop.slice(0, -1));
         await app.getElement(stop.at(-1)).first().waitFor();
-        const { violations } = await new AxeBuilder({ page })
-          .options({ resultTypes: ['violations'] })
-          .analyze();
+        const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
         expect
           .soft(
             violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),

@@ -43,6 +43,14 @@ test('a shared copy leaves out what was ticked, and the biodata keeps it', async
   await expect(app.sheetPages).toContainText('90000 00101');
 });
 
+test('a second share leaves out the same details, under a name of its own', async ({ app }) => {
+  await app.openApp('/preview/sample', sample);
+  await app.downloadFile('share', 'omit-contact', 'share-jpg');
+  const { name, bytes } = await app.downloadFile('share', 'share-pdf');
+  expect(name).toBe(`${SAMPLE_NAME} संक्षिप्त बायोडाटा.pdf`);
+  expect((await readPdf(bytes)).text).not.toContain('90000');
+});
+
 test('Share hands the text to the share sheet', async ({ app, page }) => {
   await page.addInitScript(() => {
     navigator.canShare = () => true;

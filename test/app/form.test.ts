@@ -124,3 +124,10 @@ test('a row held by touch at the bottom edge scrolls to the end of its section',
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(getLabels(page).last()).toHaveText('नाव');
 });
+
+test("the browser's Back closes a dialog and stays on the screen", async ({ app, page }) => {
+  await app.pressButtons('back', 'card', 'picker-height');
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(app.getElement('picker-height')).toBeVisible();
+});

@@ -31,6 +31,7 @@
       }
       #root {
         display: flex;
+        overflow: hidden;
       }
       /* Multi-line inputs grow with their text, as they do on a phone. */
       textarea {

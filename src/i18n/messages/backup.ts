@@ -17,7 +17,7 @@ export const BACKUP = {
   suggestion: {
     mr: 'फोन हरवला किंवा बदलला तरी बायोडाटा राहावा, म्हणून बॅकअप घ्या.',
     hi: 'फ़ोन खोने या बदलने पर भी बायोडाटा बचा रहे, इसलिए बैकअप लें।',
-    en: 'Make a backup, in case this phone is lost or replaced.',
+    en: 'Make a backup, in case this device is lost or replaced.',
   },
   restored: {
     mr: '{addedCount} बायोडाटा परत आणले. {skippedCount} आधीपासूनच होते.',

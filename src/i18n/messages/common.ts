@@ -2,14 +2,14 @@ import type { Localized } from '../language';
 
 export const COMMON = {
   appName: { mr: 'बौद्ध बायोडाटा', hi: 'बौद्ध बायोडाटा', en: 'Buddhist Biodata' },
-  back: { mr: 'मागे', hi: 'पीछे', en: 'Back' },
+  back: { mr: 'मागे', hi: 'वापस', en: 'Back' },
   close: { mr: 'बंद करा', hi: 'बंद करें', en: 'Close' },
   cancel: { mr: 'रद्द करा', hi: 'रद्द करें', en: 'Cancel' },
   save: { mr: 'जतन करा', hi: 'सहेजें', en: 'Save' },
   delete: { mr: 'काढून टाका', hi: 'हटाएँ', en: 'Delete' },
   keep: { mr: 'राहू द्या', hi: 'रहने दें', en: 'Keep' },
   retry: { mr: 'पुन्हा प्रयत्न करा', hi: 'फिर कोशिश करें', en: 'Try again' },
-  more: { mr: 'आणखी', hi: 'और', en: 'More' },
+  more: { mr: 'आणखी', hi: 'विकल्प', en: 'More' },
   edit: { mr: 'बदला', hi: 'बदलें', en: 'Edit' },
   preview: { mr: 'पहा', hi: 'देखें', en: 'Preview' },
   share: { mr: 'पाठवा', hi: 'भेजें', en: 'Share' },

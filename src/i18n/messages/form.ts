@@ -40,7 +40,11 @@ export const FORM = {
   addField: { mr: 'नवीन ओळ जोडा', hi: 'नई पंक्ति जोड़ें', en: 'Add field' },
   addFieldSection: { mr: 'कोणत्या विभागात?', hi: 'किस भाग में?', en: 'Section' },
   ownLabel: { mr: 'किंवा ओळीचे नाव स्वतः लिहा', hi: 'या पंक्ति का नाम खुद लिखें', en: 'Or write your own label' },
-  ownLabelHint: { mr: 'उदा. आजोबा', hi: 'जैसे दादाजी', en: 'For example, Grandfather' },
+  ownLabelHint: {
+    mr: 'उदा. मातृभाषा, आजोबा',
+    hi: 'जैसे मातृभाषा, दादाजी',
+    en: 'For example, Mother tongue or Grandfather',
+  },
   fieldType: { mr: 'किती मजकूर?', hi: 'कितना लिखना है?', en: 'Type' },
   singleLine: { mr: 'एक ओळ', hi: 'एक पंक्ति', en: 'One line' },
   multiline: { mr: 'अनेक ओळी', hi: 'कई पंक्तियाँ', en: 'Several lines' },

@@ -11,6 +11,8 @@ export const HOME = {
   create: { mr: 'नवीन बायोडाटा बनवा', hi: 'नया बायोडाटा बनाएँ', en: 'Create a biodata' },
   paste: { mr: 'जुना बायोडाटा पेस्ट करा', hi: 'पुराना बायोडाटा पेस्ट करें', en: 'Paste an old biodata' },
   appLanguage: { mr: 'ॲपची भाषा', hi: 'ऐप की भाषा', en: 'App language' },
+  cardDesign: { mr: 'डिझाइन: {name}', hi: 'डिज़ाइन: {name}', en: 'Design: {name}' },
+  cardDate: { mr: 'बदल: {date}', hi: 'बदलाव: {date}', en: 'Edited {date}' },
   untitled: { mr: 'नाव लिहिलेले नाही', hi: 'नाम नहीं लिखा है', en: 'No name yet' },
   previewAndShare: { mr: 'पहा आणि पाठवा', hi: 'देखें और भेजें', en: 'Preview and share' },
   rename: { mr: 'यादीतील नाव बदला', hi: 'सूची में नाम बदलें', en: 'Rename' },

@@ -9,7 +9,7 @@ export const PHOTO = {
   },
   pick: { mr: 'गॅलरीतून फोटो निवडा', hi: 'गैलरी से फ़ोटो चुनें', en: 'Choose from the gallery' },
   replace: { mr: 'दुसरा फोटो', hi: 'दूसरा फ़ोटो', en: 'Change' },
-  recrop: { mr: 'पुन्हा कापा', hi: 'फिर काटें', en: 'Crop again' },
+  recrop: { mr: 'पुन्हा कापा', hi: 'क्रॉप करें', en: 'Crop again' },
   removeTitle: {
     mr: 'बायोडाटावरील फोटो काढून टाकायचा?',
     hi: 'बायोडाटा से फ़ोटो हटाएँ?',
@@ -21,7 +21,7 @@ export const PHOTO = {
     en: 'The photo in your gallery stays as it is.',
   },
   openSettings: { mr: 'सेटिंग्ज उघडा', hi: 'सेटिंग खोलें', en: 'Open Settings' },
-  cropTitle: { mr: 'फोटो चौकटीत बसवा', hi: 'फ़ोटो को चौखट में बिठाएँ', en: 'Fit the photo in the frame' },
+  cropTitle: { mr: 'फोटो चौकटीत बसवा', hi: 'फ़ोटो को फ़्रेम में सेट करें', en: 'Fit the photo in the frame' },
   cropHint: {
     mr: 'चेहरा मध्यभागी येईल असा फोटो सरकवा.',
     hi: 'फ़ोटो खिसकाकर चेहरा बीच में लाएँ।',

@@ -13,22 +13,22 @@ export const PREVIEW = {
   zoomIn: { mr: 'मोठे', hi: 'बड़ा', en: 'Zoom in' },
   zoomOut: { mr: 'लहान', hi: 'छोटा', en: 'Zoom out' },
   pageCount: {
-    mr: 'हा बायोडाटा {count} पानांचा आहे. एकच पान हवे असल्यास काही ओळी लपवा.',
-    hi: 'यह बायोडाटा {count} पन्नों का है। एक ही पन्ना चाहिए तो कुछ पंक्तियाँ छिपाएँ।',
-    en: 'This biodata takes {count} pages. Hide some rows to fit it on one.',
+    mr: 'हा बायोडाटा {count} पानांचा आहे. एकच पान हवे असल्यास दुसरे डिझाइन निवडा किंवा काही ओळी लपवा.',
+    hi: 'यह बायोडाटा {count} पन्नों का है। एक ही पन्ना चाहिए तो दूसरा डिज़ाइन चुनें या कुछ पंक्तियाँ छिपाएँ।',
+    en: 'This biodata takes {count} pages. For one page, try another design or hide some rows.',
   },
   savePdf: { mr: 'PDF जतन', hi: 'PDF सहेजें', en: 'Save PDF' },
   savePdfHint: { mr: 'छापण्यासाठी', hi: 'छपाई के लिए', en: 'For printing' },
   saveJpg: { mr: 'JPG जतन', hi: 'JPG सहेजें', en: 'Save JPG' },
-  saveJpgHint: { mr: 'WhatsApp साठी', hi: 'WhatsApp के लिए', en: 'For WhatsApp' },
-  saveWord: { mr: 'Word जतन', hi: 'Word सहेजें', en: 'Save DOC' },
+  saveJpgHint: { mr: 'WhatsApp साठी', hi: 'WhatsApp पर', en: 'For WhatsApp' },
+  saveWord: { mr: 'Word जतन', hi: 'Word सहेजें', en: 'Save Word' },
   saveWordHint: { mr: 'बदल करण्यासाठी', hi: 'बदलाव के लिए', en: 'To edit in Word' },
   wordTitle: { mr: 'Word मध्ये बदल करण्यासाठी', hi: 'Word में बदलाव के लिए', en: 'To edit in Word' },
   docx: { mr: 'Word फाईल (.docx)', hi: 'Word फ़ाइल (.docx)', en: 'Word file (.docx)' },
   docxHint: {
-    mr: 'हीच निवडा. फोनवर आणि संगणकावर उघडते.',
-    hi: 'यही चुनें। फ़ोन और कंप्यूटर पर खुलती है।',
-    en: 'Choose this one. It is for phones and computers.',
+    mr: 'हीच निवडा. यात रंग येतात; पूर्ण नक्षी हवी असल्यास PDF घ्या.',
+    hi: 'यही चुनें। इसमें रंग आते हैं; पूरा डिज़ाइन चाहिए तो PDF लें।',
+    en: 'Choose this one. It has the design’s colours; for its full border, use the PDF.',
   },
   doc: { mr: 'जुन्या प्रकारची फाईल (.doc)', hi: 'पुराने प्रकार की फ़ाइल (.doc)', en: 'Older kind of file (.doc)' },
   docHint: {
@@ -36,15 +36,15 @@ export const PREVIEW = {
     hi: 'कुछ ऐप में इसका फ़ोटो नहीं दिखता।',
     en: 'Some apps do not show its photo.',
   },
-  print: { mr: 'छापा', hi: 'छापें', en: 'Print' },
+  print: { mr: 'प्रिंट', hi: 'प्रिंट', en: 'Print' },
 } satisfies Record<string, Localized>;
 
 export const SHARE = {
   title: { mr: 'बायोडाटा पाठवा', hi: 'बायोडाटा भेजें', en: 'Share the biodata' },
   omissions: {
-    mr: 'ग्रुप किंवा वधू-वर केंद्रासाठी वगळा:',
-    hi: 'ग्रुप या मैरिज ब्यूरो के लिए छोड़ दें:',
-    en: 'For a group or a bureau, leave out:',
+    mr: 'ग्रुप किंवा वधू-वर केंद्राला पाठवत असल्यास:',
+    hi: 'ग्रुप या मैरिज ब्यूरो को भेज रहे हों तो:',
+    en: 'For a group or a bureau:',
   },
   jpg: { mr: 'WhatsApp साठी चित्र (JPG)', hi: 'WhatsApp के लिए चित्र (JPG)', en: 'Picture for WhatsApp (JPG)' },
   jpgPage: {
@@ -64,7 +64,7 @@ export const SHARE = {
 } satisfies Record<string, Localized>;
 
 export const OMISSION_NAMES = {
-  contact: { mr: 'संपर्क', hi: 'संपर्क', en: 'Contact details' },
-  income: { mr: 'उत्पन्न', hi: 'आय', en: 'Income' },
-  photo: { mr: 'फोटो', hi: 'फ़ोटो', en: 'Photo' },
+  contact: { mr: 'संपर्क नको', hi: 'संपर्क के बिना', en: 'Without contact details' },
+  income: { mr: 'उत्पन्न नको', hi: 'आय के बिना', en: 'Without income' },
+  photo: { mr: 'फोटो नको', hi: 'फ़ोटो के बिना', en: 'Without photo' },
 } satisfies Record<string, Localized>;

@@ -3,6 +3,7 @@ import type { Localized } from '../language';
 export const PAGE_WORDS = {
   defaultTitle: { mr: 'बौद्ध विवाह बायोडाटा', hi: 'बौद्ध विवाह बायोडाटा', en: 'Buddhist Marriage Biodata' },
   fileNameSuffix: { mr: 'बायोडाटा', hi: 'बायोडाटा', en: 'Biodata' },
+  shortFileNameSuffix: { mr: 'संक्षिप्त बायोडाटा', hi: 'संक्षिप्त बायोडाटा', en: 'Short Biodata' },
   defaultReligion: { mr: 'बौद्ध', hi: 'बौद्ध', en: 'Buddhist' },
   dateWithAge: { mr: '{date} (वय {age} वर्षे)', hi: '{date} (उम्र {age} वर्ष)', en: '{date} ({age} years)' },
   time: { mr: '{period} {clock} वाजता', hi: '{period} {clock} बजे', en: '{clock} {period}' },

@@ -5,6 +5,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import type { Host } from '../../host';
 import { resolveLanguage } from '../../i18n/language';
 import type { AppStore } from '../../store/createStore';
+import { InterceptBackContext } from '../../ui/Dialog';
 import { DARK_THEME, LIGHT_THEME } from '../../ui/theme';
 import { LanguageContext } from '../../ui/translation';
 import { HostContext, useAppSelector, useHost } from '../shared/appContext';
@@ -31,7 +32,9 @@ export function Providers({
     <HostContext value={host}>
       <StoreProvider store={store}>
         <ThemeProvider theme={theme}>
-          <LanguageProvider>{children}</LanguageProvider>
+          <InterceptBackContext value={host.device.interceptBack}>
+            <LanguageProvider>{children}</LanguageProvider>
+          </InterceptBackContext>
         </ThemeProvider>
       </StoreProvider>
     </HostContext>

@@ -3,10 +3,13 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { flushEdits } from '../../store/saving';
+import { AppNoticeContext } from '../../ui/Screen';
 import { useColors } from '../../ui/theme';
 import { hideToast, ToastOutlet } from '../../ui/toast';
 import { useAppDispatch } from '../shared/appContext';
 import { SaveFailureNotice } from './SaveFailureNotice';
+
+const SAVE_FAILURE_NOTICE = <SaveFailureNotice />;
 
 export function RootLayout(): ReactElement {
   const dispatch = useAppDispatch();
@@ -21,8 +24,9 @@ export function RootLayout(): ReactElement {
   return (
     <View style={backgroundStyle}>
       <StatusBar style="light" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: backgroundStyle }} />
-      <SaveFailureNotice />
+      <AppNoticeContext value={SAVE_FAILURE_NOTICE}>
+        <Stack screenOptions={{ headerShown: false, contentStyle: backgroundStyle }} />
+      </AppNoticeContext>
       <ToastOutlet />
     </View>
   );

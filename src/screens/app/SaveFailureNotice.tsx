@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { ERRORS } from '../../i18n/messages/common';
 import { flushEdits } from '../../store/saving';
 import { selectSaveFailure } from '../../store/selectors';
@@ -7,18 +6,16 @@ import { useTranslate } from '../../ui/translation';
 import { useAppDispatch, useAppSelector } from '../shared/appContext';
 import { RetryNotice } from '../shared/RetryNotice';
 
-/** Stays under every screen until a save works. */
+/** Stays on every screen until a save works. */
 export function SaveFailureNotice(): ReactElement | null {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
   const failure = useAppSelector(selectSaveFailure);
   if (!failure) return null;
   return (
-    <SafeAreaView role="contentinfo" edges={['bottom']}>
-      <RetryNotice
-        message={translate(failure === 'storage-full' ? ERRORS.saveFailedStorageFull : ERRORS.saveFailed)}
-        onRetry={() => dispatch(flushEdits())}
-      />
-    </SafeAreaView>
+    <RetryNotice
+      message={translate(failure === 'storage-full' ? ERRORS.saveFailedStorageFull : ERRORS.saveFailed)}
+      onRetry={() => dispatch(flushEdits())}
+    />
   );
 }

@@ -11,7 +11,7 @@ import { useColors } from '../../ui/theme';
 import { useTranslate } from '../../ui/translation';
 import { BiodataScope, useBiodataId } from '../shared/BiodataScope';
 import { getPreviewPath, getStepPath, STEPS, type Step } from '../shared/paths';
-import { SIDE_PANEL_WIDTH, useIsWide } from '../shared/useIsWide';
+import { SIDE_PANEL_STYLE, useIsWide } from '../shared/useIsWide';
 import { LivePage } from './LivePage';
 import { NextBar } from './NextBar';
 import { SaveStatus } from './SaveStatus';
@@ -46,7 +46,7 @@ function EditorFrame({ step, children }: { step: Step; children: ReactNode }): R
       tabs={<StepTabs currentStep={step} onSelect={openStep} />}
     >
       <View style={styles.panes}>
-        <View style={isWide ? styles.sidePanel : styles.fill}>
+        <View style={isWide ? SIDE_PANEL_STYLE : styles.fill}>
           {children}
           <NextBar step={step} onOpenStep={openStep} onFinish={openPreview} />
         </View>
@@ -58,13 +58,17 @@ function EditorFrame({ step, children }: { step: Step; children: ReactNode }): R
 
 /** The four steps as tabs. The system's Back returns through the steps that were visited. */
 export function EditorLayout(): ReactElement {
-  const sceneStyle = { backgroundColor: useColors().background };
+  const backgroundColor = useColors().background;
   return (
     <BiodataScope>
       <Tabs
         backBehavior="history"
         tabBar={() => null}
-        screenOptions={{ headerShown: false, sceneStyle }}
+        screenOptions={({ navigation }) => ({
+          headerShown: false,
+          // In a browser, a step that was left would otherwise stay in the tab order.
+          sceneStyle: { backgroundColor, visibility: navigation.isFocused() ? 'visible' : 'hidden' },
+        })}
         layout={({ state, children }) => (
           <EditorFrame step={STEPS[state.index] ?? 'form'}>{children}</EditorFrame>
         )}
@@ -80,5 +84,4 @@ export function EditorLayout(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row' },
-  sidePanel: { width: SIDE_PANEL_WIDTH },
 });

@@ -3,12 +3,12 @@ import { getFieldLabel } from '../../biodata/fields';
 import { COMMON } from '../../i18n/messages/common';
 import { FORM } from '../../i18n/messages/form';
 import { fieldMoved, fieldRemoved } from '../../store/edits';
-import { Dialog } from '../../ui/Dialog';
+import { DialogModal, DialogPanel } from '../../ui/Dialog';
 import { ArrowDownIcon, ArrowUpIcon, PencilIcon, TrashIcon } from '../../ui/icons';
 import { ListItem } from '../../ui/ListItem';
 import { useTranslate } from '../../ui/translation';
 import { useBiodata, useEditDispatch } from '../shared/BiodataScope';
-import { RelabelDialog } from './RelabelDialog';
+import { RelabelPanel } from './RelabelPanel';
 import type { RemovedField } from './UndoNotice';
 
 interface Props {
@@ -24,8 +24,8 @@ export function FieldMenu({ fieldId, onRemoved, onClose }: Props): ReactElement 
   const [isRelabelling, setIsRelabelling] = useState(false);
   const field = fields.find(({ id }) => id === fieldId);
   if (!field) return null;
-  if (isRelabelling) return <RelabelDialog field={field} onClose={onClose} />;
 
+  const title = getFieldLabel(field, language);
   const sectionFields = fields.filter(({ section }) => section === field.section);
   const sectionIndex = sectionFields.indexOf(field);
 
@@ -40,36 +40,42 @@ export function FieldMenu({ fieldId, onRemoved, onClose }: Props): ReactElement 
   };
 
   return (
-    <Dialog title={getFieldLabel(field, language)} onClose={onClose}>
-      <ListItem
-        testID="move-up"
-        icon={ArrowUpIcon}
-        label={translate(FORM.moveUp)}
-        disabled={sectionIndex === 0}
-        onPress={() => moveField(sectionIndex - 1)}
-      />
-      <ListItem
-        testID="move-down"
-        icon={ArrowDownIcon}
-        label={translate(FORM.moveDown)}
-        disabled={sectionIndex === sectionFields.length - 1}
-        onPress={() => moveField(sectionIndex + 1)}
-      />
-      {field.key === 'custom' && (
-        <ListItem
-          testID="relabel-field"
-          icon={PencilIcon}
-          label={translate(FORM.relabel)}
-          onPress={() => setIsRelabelling(true)}
-        />
+    <DialogModal title={title} onClose={onClose}>
+      {isRelabelling ? (
+        <RelabelPanel field={field} onClose={onClose} />
+      ) : (
+        <DialogPanel title={title} onClose={onClose}>
+          <ListItem
+            testID="move-up"
+            icon={ArrowUpIcon}
+            label={translate(FORM.moveUp)}
+            disabled={sectionIndex === 0}
+            onPress={() => moveField(sectionIndex - 1)}
+          />
+          <ListItem
+            testID="move-down"
+            icon={ArrowDownIcon}
+            label={translate(FORM.moveDown)}
+            disabled={sectionIndex === sectionFields.length - 1}
+            onPress={() => moveField(sectionIndex + 1)}
+          />
+          {field.key === 'custom' && (
+            <ListItem
+              testID="relabel-field"
+              icon={PencilIcon}
+              label={translate(FORM.relabel)}
+              onPress={() => setIsRelabelling(true)}
+            />
+          )}
+          <ListItem
+            testID="delete-field"
+            icon={TrashIcon}
+            color="error"
+            label={translate(COMMON.delete)}
+            onPress={removeField}
+          />
+        </DialogPanel>
       )}
-      <ListItem
-        testID="delete-field"
-        icon={TrashIcon}
-        color="error"
-        label={translate(COMMON.delete)}
-        onPress={removeField}
-      />
-    </Dialog>
+    </DialogModal>
   );
 }

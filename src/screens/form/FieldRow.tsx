@@ -69,7 +69,7 @@ export const FieldRow = memo(function FieldRow({ fieldId }: { fieldId: string })
           field={field}
           language={language}
           inputRef={inputRef}
-          isInvalid={shownProblemCode !== null}
+          problemCode={shownProblemCode}
           onChange={(content) => dispatchEdit(fieldChanged(replaceContent(field, content)))}
         />
         {field.key === 'name' && <TypingHelpLink />}

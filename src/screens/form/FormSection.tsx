@@ -1,4 +1,4 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { isFieldFilled } from '../../biodata/fields';
@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { Expander } from '../../ui/Expander';
 import { PlusIcon } from '../../ui/icons';
 import { Block } from '../../ui/Screen';
+import { useScroller } from '../../ui/sortable/DragScrollView';
 import { SortableList } from '../../ui/sortable/SortableList';
 import { useTranslate } from '../../ui/translation';
 import { useAppSelector } from '../shared/appContext';
@@ -30,6 +31,9 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
   );
   const [isExpanded, setIsExpanded] = useState(section === 'personal');
   const [isAdding, setIsAdding] = useState(false);
+  const { scrollToView } = useScroller();
+  const sectionRef = useRef<View>(null);
+  const isScrollPending = useRef(false);
 
   const listFields = (biodata: Biodata): Field[] =>
     biodata.fields.filter((field) => field.section === section);
@@ -44,8 +48,19 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
   );
   if (hasFocusRequest && !isExpanded) setIsExpanded(true);
 
+  function toggleSection(): void {
+    isScrollPending.current = !isExpanded;
+    setIsExpanded(!isExpanded);
+  }
+
+  /** A section opened at the bottom of the screen would otherwise show none of its rows. */
+  function scrollIfPending(): void {
+    if (isScrollPending.current && sectionRef.current) scrollToView(sectionRef.current);
+    isScrollPending.current = false;
+  }
+
   return (
-    <View>
+    <View ref={sectionRef} onLayout={scrollIfPending}>
       <Expander
         testID={`section-${section}`}
         label={SECTION_HEADINGS[section][language]}
@@ -55,7 +70,7 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
             : translate(FORM.filledCount, { filledCount, count: fieldIds.length })
         }
         isExpanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleSection}
       />
       {isExpanded && (
         <>

@@ -28,6 +28,7 @@ export const BiodataCard = memo(function BiodataCard({ biodata, onOpenMenu }: Pr
   const colors = useColors();
   const title = getDisplayTitle(biodata) || translate(HOME.untitled);
   const personName = getPersonName(biodata);
+  const date = formatDate(toLocalIsoDate(new Date(biodata.updatedAt)), language);
   return (
     <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
       <Touchable
@@ -41,8 +42,10 @@ export const BiodataCard = memo(function BiodataCard({ biodata, onOpenMenu }: Pr
             {title}
           </Text>
           {!title.includes(personName) && <Text numberOfLines={1}>{personName}</Text>}
-          <Text variant="hint">{translate(getDesign(biodata.designId).name)}</Text>
-          <Text variant="hint">{formatDate(toLocalIsoDate(new Date(biodata.updatedAt)), language)}</Text>
+          <Text variant="hint">
+            {translate(HOME.cardDesign, { name: translate(getDesign(biodata.designId).name) })}
+          </Text>
+          <Text variant="hint">{translate(HOME.cardDate, { date })}</Text>
         </View>
       </Touchable>
       <IconAction

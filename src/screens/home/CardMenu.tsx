@@ -5,15 +5,15 @@ import { getDisplayTitle } from '../../biodata/titles';
 import { COMMON } from '../../i18n/messages/common';
 import { HOME } from '../../i18n/messages/home';
 import { deleteBiodata, duplicateBiodata } from '../../store/library';
-import { ConfirmDeleteDialog } from '../../ui/ConfirmDeleteDialog';
-import { Dialog } from '../../ui/Dialog';
+import { ConfirmDeletePanel } from '../../ui/ConfirmDeletePanel';
+import { DialogModal, DialogPanel } from '../../ui/Dialog';
 import { CopyIcon, LanguagesIcon, PencilIcon, ShareIcon, TrashIcon } from '../../ui/icons';
 import { ListItem } from '../../ui/ListItem';
 import { useTranslate } from '../../ui/translation';
 import { useAppDispatch } from '../shared/appContext';
 import { getEnglishCopyPath, getPreviewPath } from '../shared/paths';
 import { useTaskRunner } from '../shared/useTaskRunner';
-import { RenameDialog } from './RenameDialog';
+import { RenamePanel } from './RenamePanel';
 
 export function CardMenu({ biodata, onClose }: { biodata: Biodata; onClose(): void }): ReactElement {
   const translate = useTranslate();
@@ -27,50 +27,52 @@ export function CardMenu({ biodata, onClose }: { biodata: Biodata; onClose(): vo
     void runTask('biodata.duplicate', () => dispatch(duplicateBiodata(biodata)));
   }
 
-  if (view === 'rename') return <RenameDialog biodata={biodata} onClose={onClose} />;
-  if (view === 'delete') {
-    return (
-      <ConfirmDeleteDialog
-        title={translate(HOME.deleteTitle, { title })}
-        message={translate(HOME.deleteBody)}
-        onConfirm={() => runTask('biodata.delete', () => dispatch(deleteBiodata(biodata.id)))}
-        onClose={onClose}
-      />
-    );
-  }
   return (
-    <Dialog title={title} onClose={onClose}>
-      <ListItem
-        testID="card-preview"
-        icon={ShareIcon}
-        label={translate(HOME.previewAndShare)}
-        onPress={() => router.navigate(getPreviewPath(biodata.id))}
-      />
-      <ListItem
-        testID="card-english"
-        icon={LanguagesIcon}
-        label={translate(COMMON.englishCopy)}
-        onPress={() => router.navigate(getEnglishCopyPath(biodata.id))}
-      />
-      <ListItem
-        testID="card-duplicate"
-        icon={CopyIcon}
-        label={translate(HOME.duplicate)}
-        onPress={duplicateCard}
-      />
-      <ListItem
-        testID="card-rename"
-        icon={PencilIcon}
-        label={translate(HOME.rename)}
-        onPress={() => setView('rename')}
-      />
-      <ListItem
-        testID="card-delete"
-        icon={TrashIcon}
-        color="error"
-        label={translate(COMMON.delete)}
-        onPress={() => setView('delete')}
-      />
-    </Dialog>
+    <DialogModal title={title} onClose={onClose}>
+      {view === 'rename' && <RenamePanel biodata={biodata} onClose={onClose} />}
+      {view === 'delete' && (
+        <ConfirmDeletePanel
+          title={translate(HOME.deleteTitle, { title })}
+          message={translate(HOME.deleteBody)}
+          onConfirm={() => runTask('biodata.delete', () => dispatch(deleteBiodata(biodata.id)))}
+          onClose={onClose}
+        />
+      )}
+      {view === 'menu' && (
+        <DialogPanel title={title} onClose={onClose}>
+          <ListItem
+            testID="card-preview"
+            icon={ShareIcon}
+            label={translate(HOME.previewAndShare)}
+            onPress={() => router.navigate(getPreviewPath(biodata.id))}
+          />
+          <ListItem
+            testID="card-english"
+            icon={LanguagesIcon}
+            label={translate(COMMON.englishCopy)}
+            onPress={() => router.navigate(getEnglishCopyPath(biodata.id))}
+          />
+          <ListItem
+            testID="card-duplicate"
+            icon={CopyIcon}
+            label={translate(HOME.duplicate)}
+            onPress={duplicateCard}
+          />
+          <ListItem
+            testID="card-rename"
+            icon={PencilIcon}
+            label={translate(HOME.rename)}
+            onPress={() => setView('rename')}
+          />
+          <ListItem
+            testID="card-delete"
+            icon={TrashIcon}
+            color="error"
+            label={translate(COMMON.delete)}
+            onPress={() => setView('delete')}
+          />
+        </DialogPanel>
+      )}
+    </DialogModal>
   );
 }

@@ -30,7 +30,9 @@ function HomeContent(): ReactElement {
   const language = useAppLanguage();
   const dispatch = useAppDispatch();
   const { runTask } = useTaskRunner();
-  const biodatas = useAppSelector(selectBiodatas);
+  const isFocused = useIsFocused();
+  // Home stays mounted under the editor, where its list would otherwise render on each keystroke.
+  const biodatas = useAppSelector(selectBiodatas, (previous, next) => !isFocused || previous === next);
   const [menuBiodataId, setMenuBiodataId] = useState<string | null>(null);
   const menuBiodata = biodatas.find(({ id }) => id === menuBiodataId);
 
@@ -86,8 +88,6 @@ function HomeContent(): ReactElement {
 export function HomeScreen(): ReactElement {
   const translate = useTranslate();
   const isLoading = useAppSelector((state) => state.biodatas.loadStatus === 'loading');
-  // Home stays mounted under the editor, where its list would render on each keystroke.
-  const isFocused = useIsFocused();
   const helpAction = (
     <IconAction
       testID="help"
@@ -99,7 +99,7 @@ export function HomeScreen(): ReactElement {
   );
   return (
     <Screen title={translate(HOME.title)} leading={<AppMark />} actions={helpAction}>
-      {isLoading ? <LoadingOverlay /> : isFocused && <HomeContent />}
+      {isLoading ? <LoadingOverlay /> : <HomeContent />}
     </Screen>
   );
 }

@@ -42,8 +42,9 @@ function PrintedValue({ field, language }: FieldInputProps): ReactElement | null
 }
 
 export function DateInput(props: FieldInputProps): ReactElement {
-  const { field, language, isInvalid, inputRef } = props;
+  const { field, language, problemCode, inputRef } = props;
   const [[day, month, year], setDraft] = useDraft(props, toDateDraft(field), parseDateDraft);
+  const isInvalid = problemCode === 'dateIncomplete' || problemCode === 'dateImpossible';
   const common = { label: getFieldLabel(field, language), isInvalid };
   return (
     <>
@@ -67,6 +68,7 @@ export function DateInput(props: FieldInputProps): ReactElement {
           {...common}
           testID={`field-${field.key}-year`}
           caption={FORM.year}
+          isInvalid={problemCode !== null}
           value={year}
           onChangeText={(text) => setDraft([day, month, text])}
         />
@@ -77,8 +79,9 @@ export function DateInput(props: FieldInputProps): ReactElement {
 }
 
 export function TimeInput(props: FieldInputProps): ReactElement {
-  const { field, language, isInvalid, inputRef } = props;
+  const { field, language, problemCode, inputRef } = props;
   const [[hour, minute, period], setDraft] = useDraft(props, toTimeDraft(field, language), parseTimeDraft);
+  const isInvalid = problemCode !== null && problemCode !== 'periodMissing';
   const common = { label: getFieldLabel(field, language), isInvalid };
   return (
     <>

@@ -15,7 +15,7 @@ function getInputMode(field: NewField): InputModeOptions {
 
 /** The input for a field of any type. */
 export function FieldInput(props: FieldInputProps): ReactElement {
-  const { field, language, isInvalid, inputRef, onChange } = props;
+  const { field, language, problemCode, inputRef, onChange } = props;
   if (field.type === 'date') return <DateInput {...props} />;
   if (field.type === 'time') return <TimeInput {...props} />;
   if (field.type === 'picker') return <PickerInput {...props} />;
@@ -29,7 +29,7 @@ export function FieldInput(props: FieldInputProps): ReactElement {
       multiline={field.type === 'multiline' || field.value.includes('\n')}
       inputMode={getInputMode(field)}
       autoCapitalize={field.key === 'email' ? 'none' : 'words'}
-      isInvalid={isInvalid}
+      isInvalid={problemCode !== null}
     />
   );
 }

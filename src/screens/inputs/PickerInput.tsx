@@ -15,7 +15,7 @@ import { OptionsDialog } from './OptionsDialog';
 export function PickerInput({
   field,
   language,
-  isInvalid,
+  problemCode,
   inputRef,
   onChange,
 }: FieldInputProps): ReactElement {
@@ -56,7 +56,7 @@ export function PickerInput({
             label={`${label}: ${translate(FORM.detail)}`}
             value={detail}
             multiline={detail.includes('\n')}
-            isInvalid={isInvalid}
+            isInvalid={problemCode !== null}
             onChangeText={(text) => onChange({ value, detail: text })}
           />
         </>

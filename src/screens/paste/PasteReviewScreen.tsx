@@ -35,7 +35,7 @@ const ReviewRow = memo(function ReviewRow({
       <FieldInput
         field={field}
         language={language}
-        isInvalid={false}
+        problemCode={null}
         onChange={(content) => dispatch(pastedFieldCorrected(replaceContent(field, content)))}
       />
     </View>

@@ -6,7 +6,8 @@ import { COMMON } from '../../i18n/messages/common';
 import { PHOTO } from '../../i18n/messages/photo';
 import { removePhoto, replacePhoto } from '../../store/pictures';
 import { Button } from '../../ui/Button';
-import { ConfirmDeleteDialog } from '../../ui/ConfirmDeleteDialog';
+import { ConfirmDeletePanel } from '../../ui/ConfirmDeletePanel';
+import { DialogModal } from '../../ui/Dialog';
 import { CropIcon, ImagePlusIcon, TrashIcon } from '../../ui/icons';
 import { Block, ScrollColumn } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -98,12 +99,14 @@ export function PhotoStep(): ReactElement {
       </Block>
       {!photo?.studioUri && <StudioPanel photo={photo} />}
       {isConfirmingRemoval && (
-        <ConfirmDeleteDialog
-          title={translate(PHOTO.removeTitle)}
-          message={translate(PHOTO.removeBody)}
-          onConfirm={() => runTask('photo.remove', () => dispatch(removePhoto(id)))}
-          onClose={() => setIsConfirmingRemoval(false)}
-        />
+        <DialogModal title={translate(PHOTO.removeTitle)} onClose={() => setIsConfirmingRemoval(false)}>
+          <ConfirmDeletePanel
+            title={translate(PHOTO.removeTitle)}
+            message={translate(PHOTO.removeBody)}
+            onConfirm={() => runTask('photo.remove', () => dispatch(removePhoto(id)))}
+            onClose={() => setIsConfirmingRemoval(false)}
+          />
+        </DialogModal>
       )}
     </ScrollColumn>
   );

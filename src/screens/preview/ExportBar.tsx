@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Omission } from '../../biodata/omissions';
 import { COMMON } from '../../i18n/messages/common';
 import { PREVIEW } from '../../i18n/messages/preview';
 import { Button } from '../../ui/Button';
@@ -15,19 +14,25 @@ import { ShareDialog } from './ShareDialog';
 import type { Exporter } from './useExporter';
 import { WordDialog } from './WordDialog';
 
+export type ExportDialog = 'word' | 'share' | null;
+
 interface Props {
   exporter: Exporter;
   pageCount: number | undefined;
-  omissions: readonly Omission[];
-  onChangeOmissions(omissions: readonly Omission[]): void;
+  openDialog: ExportDialog;
+  onOpenDialog(dialog: ExportDialog): void;
   onOpenStep(step: Step): void;
 }
 
-export function ExportBar({ onOpenStep, ...shareProps }: Props): ReactElement {
-  const { exporter, onChangeOmissions } = shareProps;
+export function ExportBar({
+  exporter,
+  pageCount,
+  openDialog,
+  onOpenDialog,
+  onOpenStep,
+}: Props): ReactElement {
   const translate = useTranslate();
   const { problems, checkBiodata, clearProblems } = useValidation();
-  const [openDialog, setOpenDialog] = useState<'word' | 'share' | null>(null);
   const { runningTask } = exporter;
 
   function requireValid(action: () => void): () => void {
@@ -36,10 +41,7 @@ export function ExportBar({ onOpenStep, ...shareProps }: Props): ReactElement {
     };
   }
 
-  function closeDialog(): void {
-    setOpenDialog(null);
-    onChangeOmissions([]);
-  }
+  const closeDialog = (): void => onOpenDialog(null);
 
   return (
     <>
@@ -64,7 +66,7 @@ export function ExportBar({ onOpenStep, ...shareProps }: Props): ReactElement {
             label={PREVIEW.saveWord}
             hint={PREVIEW.saveWordHint}
             isBusy={runningTask === 'save.docx' || runningTask === 'save.doc'}
-            onPress={requireValid(() => setOpenDialog('word'))}
+            onPress={requireValid(() => onOpenDialog('word'))}
           />
         </View>
         <View style={styles.row}>
@@ -81,7 +83,7 @@ export function ExportBar({ onOpenStep, ...shareProps }: Props): ReactElement {
             testID="share"
             icon={ShareIcon}
             label={translate(COMMON.share)}
-            onPress={requireValid(() => setOpenDialog('share'))}
+            onPress={requireValid(() => onOpenDialog('share'))}
             style={styles.share}
           />
         </View>
@@ -90,7 +92,9 @@ export function ExportBar({ onOpenStep, ...shareProps }: Props): ReactElement {
         <ProblemsDialog problems={problems} onOpenStep={onOpenStep} onClose={clearProblems} />
       )}
       {openDialog === 'word' && <WordDialog onSelect={exporter.saveAs} onClose={closeDialog} />}
-      {openDialog === 'share' && <ShareDialog {...shareProps} onClose={closeDialog} />}
+      {openDialog === 'share' && (
+        <ShareDialog exporter={exporter} pageCount={pageCount} onClose={closeDialog} />
+      )}
     </>
   );
 }

@@ -1,34 +1,35 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Omission } from '../../biodata/omissions';
 import { COMMON } from '../../i18n/messages/common';
 import { PREVIEW } from '../../i18n/messages/preview';
 import { IconAction } from '../../ui/IconAction';
 import { HouseIcon, PencilIcon } from '../../ui/icons';
 import { Screen } from '../../ui/Screen';
 import { useTranslate } from '../../ui/translation';
-import { BackupSuggestion } from '../backup/BackupSuggestion';
 import { BiodataScope, useBiodataId } from '../shared/BiodataScope';
 import { getStepPath, type Step } from '../shared/paths';
 import { useDocument } from '../shared/useDocument';
-import { SIDE_PANEL_WIDTH, useIsWide } from '../shared/useIsWide';
+import { SIDE_PANEL_STYLE, useIsWide } from '../shared/useIsWide';
 import { usePageView } from '../shared/usePageView';
 import { Offscreen } from '../shared/Offscreen';
-import { ExportBar } from './ExportBar';
+import { ExportBar, type ExportDialog } from './ExportBar';
 import { PageToolbar } from './PageToolbar';
 import { ProofreadingList } from './ProofreadingList';
 import { useExporter } from './useExporter';
+import { useOmissions } from './useOmissions';
 
 function Preview(): ReactElement {
   const translate = useTranslate();
   const id = useBiodataId();
   const isWide = useIsWide();
-  const [omissions, setOmissions] = useState<readonly Omission[]>([]);
+  const [openDialog, setOpenDialog] = useState<ExportDialog>(null);
+  const shareOmissions = useOmissions();
+  const omissions = openDialog === 'share' ? shareOmissions : [];
   const [isProofreading, setIsProofreading] = useState(false);
   const biodataDocument = useDocument(omissions);
   const pageView = usePageView(biodataDocument);
-  const exporter = useExporter(biodataDocument, pageView);
+  const exporter = useExporter(biodataDocument, pageView, omissions.length > 0);
 
   const openStep = (step: Step): void => router.dismissTo(getStepPath(id, step));
   const isPageHidden = isProofreading && !isWide;
@@ -62,16 +63,15 @@ function Preview(): ReactElement {
           />
           <Offscreen isOffscreen={isPageHidden}>{pageView.view}</Offscreen>
         </View>
-        <View style={isWide ? styles.sidePanel : isPageHidden && styles.fill}>
+        <View style={isWide ? SIDE_PANEL_STYLE : isPageHidden && styles.fill}>
           {(isWide || isProofreading) && (
             <ProofreadingList biodataDocument={biodataDocument} onOpenStep={openStep} />
           )}
-          <BackupSuggestion />
           <ExportBar
             exporter={exporter}
             pageCount={pageView.pageCount}
-            omissions={omissions}
-            onChangeOmissions={setOmissions}
+            openDialog={openDialog}
+            onOpenDialog={setOpenDialog}
             onOpenStep={openStep}
           />
         </View>
@@ -91,5 +91,4 @@ export function PreviewScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   widePanes: { flexDirection: 'row-reverse' },
-  sidePanel: { width: SIDE_PANEL_WIDTH },
 });

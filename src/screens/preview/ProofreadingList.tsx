@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BiodataDocument, DocumentRow } from '../../biodata/document';
+import { validateBiodata } from '../../biodata/validation';
 import { COMMON } from '../../i18n/messages/common';
 import { PREVIEW } from '../../i18n/messages/preview';
 import { FIELD_LABELS } from '../../i18n/words/fieldLabels';
@@ -13,6 +14,8 @@ import { useTranslate } from '../../ui/translation';
 import { useAppDispatch } from '../shared/appContext';
 import { useBiodata } from '../shared/BiodataScope';
 import type { Step } from '../shared/paths';
+import { ProblemList } from '../shared/ProblemsDialog';
+import { getToday } from '../shared/today';
 
 interface Props {
   biodataDocument: BiodataDocument;
@@ -24,7 +27,8 @@ export function ProofreadingList({ biodataDocument, onOpenStep }: Props): ReactE
   const translate = useTranslate();
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const nameFieldId = useBiodata(({ fields }) => fields.find(({ key }) => key === 'name')?.id);
+  const biodata = useBiodata((current) => current);
+  const nameFieldId = biodata.fields.find(({ key }) => key === 'name')?.id;
   const { language, name, sections } = biodataDocument;
 
   function openField(fieldId: string): void {
@@ -58,6 +62,7 @@ export function ProofreadingList({ biodataDocument, onOpenStep }: Props): ReactE
       <Block>
         <Text variant="hint">{translate(PREVIEW.proofreadHint)}</Text>
       </Block>
+      <ProblemList problems={validateBiodata(biodata, getToday())} onOpenStep={onOpenStep} />
       {nameFieldId !== undefined &&
         renderRow({ fieldId: nameFieldId, label: FIELD_LABELS.name[language], value: name })}
       {sections.map(({ id, heading, rows }) => (

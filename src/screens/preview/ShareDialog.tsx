@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { OMISSIONS, type Omission } from '../../biodata/omissions';
 import { OMISSION_NAMES, SHARE } from '../../i18n/messages/preview';
+import { omissionsChosen } from '../../store/draftsSlice';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { Dialog } from '../../ui/Dialog';
 import {
@@ -16,25 +17,23 @@ import { Block } from '../../ui/Screen';
 import { LoadingOverlay } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
 import { useTranslate } from '../../ui/translation';
+import { useAppDispatch } from '../shared/appContext';
+import { useBiodataId } from '../shared/BiodataScope';
 import type { Exporter } from './useExporter';
+import { useOmissions } from './useOmissions';
 
 interface Props {
   exporter: Exporter;
   /** JPGs are offered once this is known, so that a second page is never left out unnoticed. */
   pageCount: number | undefined;
-  omissions: readonly Omission[];
-  onChangeOmissions(omissions: readonly Omission[]): void;
   onClose(): void;
 }
 
-export function ShareDialog({
-  exporter,
-  pageCount = 0,
-  omissions,
-  onChangeOmissions,
-  onClose,
-}: Props): ReactElement {
+export function ShareDialog({ exporter, pageCount = 0, onClose }: Props): ReactElement {
   const translate = useTranslate();
+  const dispatch = useAppDispatch();
+  const biodataId = useBiodataId();
+  const omissions = useOmissions();
 
   function renderOmission(omission: Omission): ReactElement {
     const isChecked = omissions.includes(omission);
@@ -47,7 +46,7 @@ export function ShareDialog({
         aria-checked={isChecked}
         icon={isChecked ? SquareCheckIcon : SquareIcon}
         label={translate(OMISSION_NAMES[omission])}
-        onPress={() => onChangeOmissions(toggled)}
+        onPress={() => dispatch(omissionsChosen({ biodataId, omissions: toggled }))}
       />
     );
   }

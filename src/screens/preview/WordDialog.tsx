@@ -11,15 +11,13 @@ export function WordDialog({
   onSelect,
   onClose,
 }: {
-  onSelect(format: WordFormat): void;
+  onSelect(format: WordFormat): Promise<void>;
   onClose(): void;
 }): ReactElement {
   const translate = useTranslate();
 
-  function selectFormat(format: WordFormat): void {
-    onClose();
-    onSelect(format);
-  }
+  // iOS saves through a share sheet, which it does not present while a modal is closing.
+  const selectFormat = (format: WordFormat): Promise<void> => onSelect(format).then(onClose);
 
   return (
     <Dialog title={translate(PREVIEW.wordTitle)} onClose={onClose}>

@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import type { BiodataDocument } from '../../biodata/document';
 import { createFiles, type FileFormat } from '../../export/createFiles';
+import { buildBaseName } from '../../export/fileName';
 import { toPlainText } from '../../export/plainText';
+import type { OutputFile } from '../../host';
 import { SHARE } from '../../i18n/messages/preview';
 import { suggestBackupOnce } from '../../store/settings';
 import { showToast } from '../../ui/toast';
@@ -25,6 +27,7 @@ export interface Exporter {
 export function useExporter(
   biodataDocument: BiodataDocument,
   { sheet, loadInput, pageCount }: PageView,
+  hasOmissions: boolean,
 ): Exporter {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
@@ -37,6 +40,11 @@ export function useExporter(
     if (isPageShown) loadInput().then((input) => printer.preparePdf(sheet, input), monitor.reportError);
   }, [isPageShown, loadInput, monitor, printer, sheet]);
 
+  async function renderFiles(format: FileFormat): Promise<OutputFile[]> {
+    const baseName = buildBaseName(biodataDocument.name, biodataDocument.language, { hasOmissions });
+    return createFiles(format, baseName, await loadInput(), sheet, printer);
+  }
+
   /** `deliver` resolves to whether anything left the app. */
   function runExport(name: string, deliver: () => Promise<boolean>): Promise<void> {
     return runTask(name, async () => {
@@ -46,13 +54,10 @@ export function useExporter(
 
   return {
     runningTask,
-    saveAs: (format) =>
-      runExport(`save.${format}`, async () =>
-        saveFiles(await createFiles(format, await loadInput(), sheet, printer)),
-      ),
+    saveAs: (format) => runExport(`save.${format}`, async () => saveFiles(await renderFiles(format))),
     shareAs: (format, pageIndex = 0) =>
       runExport(`share.${format}`, async () => {
-        const file = (await createFiles(format, await loadInput(), sheet, printer))[pageIndex];
+        const file = (await renderFiles(format))[pageIndex];
         if (!file) throw new Error(`pageIndex ${pageIndex} is past the last page`);
         return shareFile(file);
       }),

@@ -17,12 +17,10 @@ import { getProblemMessage } from './problemMessage';
 interface Props {
   problems: readonly Problem[];
   onOpenStep(step: Step): void;
-  onClose(): void;
-  footer?: ReactNode;
 }
 
 /** Lists what blocks export. Each row leads to the input that fixes it. */
-export function ProblemsDialog({ problems, onOpenStep, onClose, footer }: Props): ReactElement {
+export function ProblemList({ problems, onOpenStep }: Props): ReactElement {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
   const dispatchEdit = useEditDispatch();
@@ -38,7 +36,6 @@ export function ProblemsDialog({ problems, onOpenStep, onClose, footer }: Props)
   }
 
   function openProblem(problem: Problem): void {
-    onClose();
     if (problem.kind !== 'header')
       dispatch(fieldFocusRequested(problem.kind === 'field' ? problem.fieldId : restoreNameField()));
     onOpenStep(problem.kind === 'header' ? 'header' : 'form');
@@ -51,7 +48,7 @@ export function ProblemsDialog({ problems, onOpenStep, onClose, footer }: Props)
   }
 
   return (
-    <Dialog title={translate(PROBLEMS.summary)} onClose={onClose} footer={footer}>
+    <>
       {problems.map((problem, index) => (
         <ListItem
           key={index}
@@ -63,6 +60,26 @@ export function ProblemsDialog({ problems, onOpenStep, onClose, footer }: Props)
           onPress={() => openProblem(problem)}
         />
       ))}
+    </>
+  );
+}
+
+export function ProblemsDialog({
+  problems,
+  onOpenStep,
+  onClose,
+  footer,
+}: Props & { onClose(): void; footer?: ReactNode }): ReactElement {
+  const translate = useTranslate();
+
+  function closeAndOpenStep(step: Step): void {
+    onClose();
+    onOpenStep(step);
+  }
+
+  return (
+    <Dialog title={translate(PROBLEMS.summary)} onClose={onClose} footer={footer}>
+      <ProblemList problems={problems} onOpenStep={closeAndOpenStep} />
     </Dialog>
   );
 }

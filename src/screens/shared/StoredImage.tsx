@@ -29,6 +29,8 @@ export function StoredImage({ uri, label, style }: Props): ReactElement {
           accessibilityLabel={label}
           source={{ uri: dataUri }}
           resizeMode="contain"
+          // Android otherwise decodes a `data:` URI at full size, 4 MB for each card.
+          resizeMethod="resize"
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -87,7 +87,6 @@ export function SortableList({ ids, renderRow, onMove }: Props): ReactElement {
   return (
     <DragGesturesContext value={gestures}>
       <View role="list">
-        {' '}
         {ids.map((id, index) => (
           <View
             key={id}

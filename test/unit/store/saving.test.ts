@@ -102,6 +102,13 @@ test('duplicates are numbered from (2)', async () => {
   expect(app.listBiodatas().map(getDisplayTitle).sort()).toEqual(['प्रज्ञा', 'प्रज्ञा (2)', 'प्रज्ञा (3)']);
 });
 
+test("a duplicate's card follows a new name", async () => {
+  const app = await openApp();
+  const copyId = await app.dispatch(duplicateBiodata(app.getBiodata(await app.addSavedBiodata('प्रज्ञा'))));
+  app.typeText(copyId, 'name', 'सुमेध');
+  expect(getDisplayTitle(app.getBiodata(copyId))).toBe('सुमेध');
+});
+
 test('a duplicate keeps its photo when the original is deleted', async () => {
   const app = await openApp();
   const id = await app.addSavedBiodata('प्रज्ञा', { hasPhoto: true });

@@ -4,14 +4,14 @@ import { COMMON } from '../../i18n/messages/common';
 import { FORM } from '../../i18n/messages/form';
 import { fieldChanged } from '../../store/edits';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
+import { DialogPanel } from '../../ui/Dialog';
 import { Block } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import { useTranslate } from '../../ui/translation';
 import { useEditDispatch } from '../shared/BiodataScope';
 import { useLabelInput } from './useLabelInput';
 
-export function RelabelDialog({ field, onClose }: { field: Field; onClose(): void }): ReactElement {
+export function RelabelPanel({ field, onClose }: { field: Field; onClose(): void }): ReactElement {
   const translate = useTranslate();
   const dispatchEdit = useEditDispatch();
 
@@ -22,7 +22,7 @@ export function RelabelDialog({ field, onClose }: { field: Field; onClose(): voi
 
   const labelInput = useLabelInput(field.section, saveLabel, field);
   return (
-    <Dialog
+    <DialogPanel
       title={translate(FORM.relabel)}
       onClose={onClose}
       footer={
@@ -32,6 +32,6 @@ export function RelabelDialog({ field, onClose }: { field: Field; onClose(): voi
       <Block>
         <TextField testID="label-input" label={translate(FORM.label)} {...labelInput} />
       </Block>
-    </Dialog>
+    </DialogPanel>
   );
 }

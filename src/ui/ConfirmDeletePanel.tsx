@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { COMMON } from '../i18n/messages/common';
-import { Dialog } from './Dialog';
+import { DialogPanel } from './Dialog';
 import { CheckIcon, TrashIcon } from './icons';
 import { ListItem } from './ListItem';
 import { Block } from './Screen';
@@ -14,7 +14,7 @@ interface Props {
   onClose(): void;
 }
 
-export function ConfirmDeleteDialog({ title, message, onConfirm, onClose }: Props): ReactElement {
+export function ConfirmDeletePanel({ title, message, onConfirm, onClose }: Props): ReactElement {
   const translate = useTranslate();
 
   function confirmDelete(): void {
@@ -24,7 +24,7 @@ export function ConfirmDeleteDialog({ title, message, onConfirm, onClose }: Prop
 
   // Keep comes last, where a menu's Delete was, so that a double tap deletes nothing.
   return (
-    <Dialog title={title} onClose={onClose}>
+    <DialogPanel title={title} onClose={onClose}>
       <Block>
         <Text>{message}</Text>
       </Block>
@@ -36,6 +36,6 @@ export function ConfirmDeleteDialog({ title, message, onConfirm, onClose }: Prop
         onPress={confirmDelete}
       />
       <ListItem testID="confirm-keep" icon={CheckIcon} label={translate(COMMON.keep)} onPress={onClose} />
-    </Dialog>
+    </DialogPanel>
   );
 }

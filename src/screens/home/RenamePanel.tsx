@@ -6,13 +6,13 @@ import { HOME } from '../../i18n/messages/home';
 import { optionsChanged } from '../../store/edits';
 import { editBiodata, flushEdits } from '../../store/saving';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
+import { DialogPanel } from '../../ui/Dialog';
 import { Block } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import { useTranslate } from '../../ui/translation';
 import { useAppDispatch } from '../shared/appContext';
 
-export function RenameDialog({ biodata, onClose }: { biodata: Biodata; onClose(): void }): ReactElement {
+export function RenamePanel({ biodata, onClose }: { biodata: Biodata; onClose(): void }): ReactElement {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
   const [text, setText] = useState(getDisplayTitle(biodata));
@@ -26,7 +26,7 @@ export function RenameDialog({ biodata, onClose }: { biodata: Biodata; onClose()
   }
 
   return (
-    <Dialog
+    <DialogPanel
       title={translate(HOME.rename)}
       onClose={onClose}
       footer={<Button testID="rename-save" label={translate(COMMON.save)} onPress={saveTitle} />}
@@ -41,6 +41,6 @@ export function RenameDialog({ biodata, onClose }: { biodata: Biodata; onClose()
           onSubmitEditing={saveTitle}
         />
       </Block>
-    </Dialog>
+    </DialogPanel>
   );
 }
