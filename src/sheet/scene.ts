@@ -1,4 +1,5 @@
 // The fitted pages as positioned items. Lengths are CSS pixels from the page's top left corner.
+import type { Drawing } from './page/drawing/drawing';
 
 /** A page box is 595x841 pt. */
 export const PAGE_WIDTH_PX = (595 * 96) / 72;
@@ -48,8 +49,8 @@ export type SceneItem<Source> = ShapeItem | ImageItem<Source> | WordItem;
 
 /** Serializable. The face of each word has a glyph for each of its characters. */
 export interface Scene {
-  /** SVG, JPEG and PNG `data:` URIs. The `source` of an image item is an index into this array. */
-  imageUris: string[];
+  /** Drawings, and JPEG and PNG `data:` URIs. The `source` of an image item is an index into this array. */
+  images: (Drawing | string)[];
   /** The items of each page, in painting order. */
   pages: SceneItem<number>[][];
 }

@@ -1,6 +1,6 @@
 import { toBytes } from 'pdfkit/output';
 import { getDocumentTitle, type DocumentInfo } from '../../src/sheet/documentTitle';
-import { SVG_URI_PREFIX } from '../../src/sheet/page/drawing/parseSvg';
+import type { Drawing } from '../../src/sheet/page/drawing/drawing';
 import {
   listWords,
   PAGE_HEIGHT_PX,
@@ -12,17 +12,17 @@ import {
 import { drawWord } from './drawWord';
 import { loadPdfFont } from './loadPdfFont';
 import { createDocument, drawForm, registerFont, type Form, type Pdf } from './pdfkitInternals';
-import { recordSvg } from './recordSvg';
+import { recordDrawing } from './recordDrawing';
 
 type ImagePainter = (rect: Rect) => void;
 
 /** The image is stored once, however often the returned function is called. */
-function createImagePainter(pdf: Pdf, uri: string): ImagePainter {
-  if (!uri.startsWith(SVG_URI_PREFIX))
-    return ({ x, y, width, height }) => pdf.image(uri, x, y, { width, height });
+function createImagePainter(pdf: Pdf, image: Drawing | string): ImagePainter {
+  if (typeof image === 'string')
+    return ({ x, y, width, height }) => pdf.image(image, x, y, { width, height });
   let form: Form | undefined;
   return ({ x, y, width, height }) => {
-    form ??= recordSvg(pdf, uri);
+    form ??= recordDrawing(pdf, image);
     pdf.transform(width, 0, 0, height, x, y);
     drawForm(pdf, form);
   };
@@ -53,8 +53,12 @@ function drawItem(pdf: Pdf, item: SceneItem<number>, imagePainters: ImagePainter
 export async function writePdf(scene: Scene, content: DocumentInfo): Promise<Uint8Array> {
   const pdf = createDocument(getDocumentTitle(content), content.language);
   const faceIds = new Set(listWords(scene).map((word) => word.faceId));
-  for (const faceId of faceIds) registerFont(pdf, faceId, await loadPdfFont(faceId, content.language));
-  const imagePainters = scene.imageUris.map((uri) => createImagePainter(pdf, uri));
+  await Promise.all(
+    Array.from(faceIds, async (faceId) =>
+      registerFont(pdf, faceId, await loadPdfFont(faceId, content.language)),
+    ),
+  );
+  const imagePainters = scene.images.map((image) => createImagePainter(pdf, image));
 
   for (const items of scene.pages) {
     pdf.addPage().scale(pdf.page.width / PAGE_WIDTH_PX, pdf.page.height / PAGE_HEIGHT_PX);

@@ -1,5 +1,6 @@
 import type { Scene, SceneItem } from '../scene';
 import { getImageUri } from './deferredDrawings';
+import { getDrawing, SVG_URI_PREFIX } from './drawing/parseSvg';
 import { encodePrintPictures } from './printPictures';
 import { readPageItems } from './scene';
 import { hasGlyphs, renderWordPicture } from './wordPictures';
@@ -27,5 +28,8 @@ export function exportScene(pages: HTMLElement[]): Scene {
   }
 
   const scenePages = pages.map((page) => readPageItems(page).map((item) => exportItem(item, page.lang)));
-  return { pages: scenePages, imageUris: Array.from(indexesByUri.keys()) };
+  const images = Array.from(indexesByUri.keys(), (uri) =>
+    uri.startsWith(SVG_URI_PREFIX) ? getDrawing(uri) : uri,
+  );
+  return { pages: scenePages, images };
 }

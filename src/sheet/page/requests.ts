@@ -22,11 +22,7 @@ const METHODS: { [Name in MethodName]: (params: MethodParams<Name>) => Promise<M
   },
   renderJpegs: async ({ input }) => (await getFittedPages(input)).pages.map((page) => renderJpeg(page)),
   freezePages: async ({ input }) => freezePages(await getFittedPages(input)),
-  async readScene({ input }) {
-    const fittedPages = await getFittedPages(input);
-    fittedPages.scene ??= exportScene(fittedPages.pages);
-    return fittedPages.scene;
-  },
+  readScene: async ({ input }) => exportScene((await getFittedPages(input)).pages),
 };
 
 function callMethod<Name extends MethodName>({

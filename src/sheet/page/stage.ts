@@ -4,7 +4,6 @@ import type { Design } from '../../designs/design';
 import type { FitResult } from '../content';
 import { SHEET_CSS } from '../markup';
 import type { PageInput } from '../protocol';
-import type { Scene } from '../scene';
 import { resolveContent } from './assets';
 import { deferDrawings } from './deferredDrawings';
 import { layOutPages, type LayoutOptions } from './layout';
@@ -14,8 +13,6 @@ export interface FittedPages {
   fit: FitResult;
   /** Attached to the stage, with their images loaded, until the next layout replaces them. */
   pages: [HTMLElement, ...HTMLElement[]];
-  /** Set when it is first requested. */
-  scene?: Scene;
 }
 
 const stageHost = document.body.appendChild(document.createElement('div'));

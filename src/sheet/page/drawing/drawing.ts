@@ -41,10 +41,18 @@ export interface GroupNode {
   children: DrawingNode[];
 }
 
-/** The target of a `<use>`. All uses that inherit the same paint share one object. */
-export interface SymbolNode {
-  kind: 'symbol';
-  children: DrawingNode[];
+/** A copy of one of the drawing's symbols. */
+export interface UseNode {
+  kind: 'use';
+  symbolIndex: number;
 }
 
-export type DrawingNode = PathNode | GroupNode | SymbolNode;
+export type DrawingNode = PathNode | GroupNode | UseNode;
+
+/** Serializable. */
+export interface Drawing {
+  /** Fills the unit square. */
+  root: DrawingNode;
+  /** The targets of `<use>` elements, one for each inherited paint. A symbol uses only earlier ones. */
+  symbols: DrawingNode[][];
+}

@@ -1,8 +1,7 @@
 import type { Rect } from '../../scene';
 import type { DrawingNode, Gradient, GroupNode, PathNode } from './drawing';
-import { parseSvg } from './parseSvg';
+import { getDrawing } from './parseSvg';
 
-const drawingsByUri = new Map<string, DrawingNode>();
 const outlinesByNode = new WeakMap<PathNode, Path2D>();
 
 function toCanvasStyle(context: CanvasRenderingContext2D, color: string | Gradient): string | CanvasGradient {
@@ -37,27 +36,27 @@ function paintPath(context: CanvasRenderingContext2D, node: PathNode): void {
   }
 }
 
-function paintGroup(context: CanvasRenderingContext2D, { matrix, clip, children }: GroupNode): void {
-  context.save();
-  if (matrix) context.transform(...matrix);
-  if (clip) context.clip(new Path2D(clip.path), clip.rule);
-  for (const child of children) paintNode(context, child);
-  context.restore();
-}
-
-function paintNode(context: CanvasRenderingContext2D, node: DrawingNode): void {
-  if (node.kind === 'path') paintPath(context, node);
-  else if (node.kind === 'group') paintGroup(context, node);
-  else node.children.forEach((child) => paintNode(context, child));
-}
-
 /** Paints an SVG `data:` URI, stretched to a rectangle. */
 export function paintSvg(
   context: CanvasRenderingContext2D,
   svgUri: string,
   { x, y, width, height }: Rect,
 ): void {
-  const drawing = drawingsByUri.get(svgUri) ?? parseSvg(svgUri);
-  drawingsByUri.set(svgUri, drawing);
-  paintGroup(context, { kind: 'group', matrix: [width, 0, 0, height, x, y], children: [drawing] });
+  const { root, symbols } = getDrawing(svgUri);
+
+  function paintGroup({ matrix, clip, children }: GroupNode): void {
+    context.save();
+    if (matrix) context.transform(...matrix);
+    if (clip) context.clip(new Path2D(clip.path), clip.rule);
+    children.forEach(paintNode);
+    context.restore();
+  }
+
+  function paintNode(node: DrawingNode): void {
+    if (node.kind === 'path') paintPath(context, node);
+    else if (node.kind === 'group') paintGroup(node);
+    else symbols[node.symbolIndex]?.forEach(paintNode);
+  }
+
+  paintGroup({ kind: 'group', matrix: [width, 0, 0, height, x, y], children: [root] });
 }

@@ -1,8 +1,10 @@
-import type { DrawingNode, GroupNode, SymbolNode } from './drawing';
+import type { Drawing, DrawingNode, GroupNode, UseNode } from './drawing';
 import { findDefinition, readNumber, traceShape } from './svgGeometry';
 import { inheritPaint, INITIAL_PAINT, resolveFill, resolveStroke, type Paint } from './svgPaint';
 
 export const SVG_URI_PREFIX = 'data:image/svg+xml,';
+
+const drawingsByUri = new Map<string, Drawing>();
 
 function readClip(element: Element): GroupNode['clip'] {
   const reference = element.getAttribute('clip-path');
@@ -18,20 +20,24 @@ function readMatrix(element: Element): GroupNode['matrix'] {
   return matrix && [matrix.a, matrix.b, matrix.c, matrix.d, matrix.e, matrix.f];
 }
 
-/** Converts an SVG `data:` URI to a drawing in which the viewBox fills the unit square. */
-export function parseSvg(svgUri: string): DrawingNode {
-  const symbolsByKey = new Map<string, SymbolNode>();
+function parseSvg(svgUri: string): Drawing {
+  const symbols: DrawingNode[][] = [];
+  const symbolIndexesByKey = new Map<string, number>();
+
+  function addSymbol(nodes: DrawingNode[]): number {
+    symbols.push(nodes);
+    return symbols.length - 1;
+  }
 
   function readUse(element: Element, paint: Paint): DrawingNode {
     const href = element.getAttribute('href') ?? '';
     const key = [href, ...Object.values(paint)].join();
-    const symbol = symbolsByKey.get(key) ?? {
-      kind: 'symbol',
-      children: readElement(findDefinition(element, href), paint),
-    };
-    symbolsByKey.set(key, symbol);
+    const symbolIndex =
+      symbolIndexesByKey.get(key) ?? addSymbol(readElement(findDefinition(element, href), paint));
+    symbolIndexesByKey.set(key, symbolIndex);
+    const use: UseNode = { kind: 'use', symbolIndex };
     const [x, y] = [readNumber(element, 'x'), readNumber(element, 'y')];
-    return x === 0 && y === 0 ? symbol : { kind: 'group', matrix: [1, 0, 0, 1, x, y], children: [symbol] };
+    return x === 0 && y === 0 ? use : { kind: 'group', matrix: [1, 0, 0, 1, x, y], children: [use] };
   }
 
   function readContent(element: Element, paint: Paint): DrawingNode[] {
@@ -65,9 +71,13 @@ export function parseSvg(svgUri: string): DrawingNode {
   const root = new DOMParser().parseFromString(source, 'image/svg+xml').querySelector('svg');
   if (!root) throw new Error('svgUri has no <svg> element');
   const { x, y, width, height } = root.viewBox.baseVal;
-  return {
-    kind: 'group',
-    matrix: [1 / width, 0, 0, 1 / height, -x / width, -y / height],
-    children: readElement(root, INITIAL_PAINT),
-  };
+  const matrix: GroupNode['matrix'] = [1 / width, 0, 0, 1 / height, -x / width, -y / height];
+  return { root: { kind: 'group', matrix, children: readElement(root, INITIAL_PAINT) }, symbols };
+}
+
+/** Returns the drawing of an SVG `data:` URI, which is parsed once. Its viewBox fills the unit square. */
+export function getDrawing(svgUri: string): Drawing {
+  const drawing = drawingsByUri.get(svgUri) ?? parseSvg(svgUri);
+  drawingsByUri.set(svgUri, drawing);
+  return drawing;
 }

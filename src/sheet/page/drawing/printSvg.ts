@@ -3,8 +3,8 @@
 import svgpath from 'svgpath';
 import { createElement } from '../../../designs/motifs/svg';
 import { expandDottedStroke } from './dottedStrokes';
-import type { DrawingNode, Gradient, GroupNode, Matrix, PathNode, Stroke, SymbolNode } from './drawing';
-import { parseSvg, SVG_URI_PREFIX } from './parseSvg';
+import type { DrawingNode, Gradient, GroupNode, Matrix, PathNode, Stroke } from './drawing';
+import { getDrawing, SVG_URI_PREFIX } from './parseSvg';
 import { SVG_NAMESPACE } from './svgGeometry';
 
 /** Every length is multiplied by this, so that coordinates can be rounded to integers. */
@@ -49,12 +49,11 @@ function getStrokeAttributes(stroke: Stroke): Record<string, string | number | u
 
 /** Returns an SVG `data:` URI that looks like `svgUri`, with integer coordinates, no arcs and no dashed dots. */
 export function toPrintSvgUri(svgUri: string): string {
+  const { root, symbols } = getDrawing(svgUri);
   const definitions: string[] = [];
-  const idsBySymbol = new Map<SymbolNode, string>();
-  let definitionCount = 0;
 
   function addDefinition(render: (id: string) => string): string {
-    const id = `d${definitionCount++}`;
+    const id = `definition${definitions.length}`;
     definitions.push(render(id));
     return id;
   }
@@ -86,24 +85,21 @@ export function toPrintSvgUri(svgUri: string): string {
     return createElement('g', attributes, children.map(renderNode).join(''));
   }
 
-  function renderSymbol(symbol: SymbolNode): string {
-    const symbolId =
-      idsBySymbol.get(symbol) ??
-      addDefinition((id) => createElement('g', { id }, symbol.children.map(renderNode).join('')));
-    idsBySymbol.set(symbol, symbolId);
-    return createElement('use', { href: `#${symbolId}` });
-  }
-
   function renderNode(node: DrawingNode): string {
     if (node.kind === 'path') return renderPath(expandDottedStroke(node));
-    return node.kind === 'group' ? renderGroup(node) : renderSymbol(node);
+    return node.kind === 'group'
+      ? renderGroup(node)
+      : createElement('use', { href: `#symbol${node.symbolIndex}` });
   }
 
-  const body = renderNode(parseSvg(svgUri));
+  const symbolGroups = symbols.map((nodes, index) =>
+    createElement('g', { id: `symbol${index}` }, nodes.map(renderNode)),
+  );
+  const body = renderNode(root);
   const svg = createElement(
     'svg',
     { xmlns: SVG_NAMESPACE, viewBox: `0 0 ${UNIT_SCALE} ${UNIT_SCALE}`, preserveAspectRatio: 'none' },
-    createElement('defs', {}, definitions.join('')) + body,
+    createElement('defs', {}, [definitions, symbolGroups]) + body,
   );
   return SVG_URI_PREFIX + encodeURIComponent(svg);
 }

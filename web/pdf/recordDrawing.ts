@@ -1,12 +1,11 @@
 import type {
+  Drawing,
   DrawingNode,
   Gradient,
   GroupNode,
   PathNode,
   Stroke,
-  SymbolNode,
 } from '../../src/sheet/page/drawing/drawing';
-import { parseSvg } from '../../src/sheet/page/drawing/parseSvg';
 import { drawForm, recordForm, type Form, type Pdf } from './pdfkitInternals';
 
 function toPdfColor(pdf: Pdf, color: string | Gradient): string | PDFKit.PDFGradient {
@@ -41,16 +40,15 @@ function drawPath(pdf: Pdf, { path, fill, stroke }: PathNode): void {
 }
 
 /**
- * Converts an SVG `data:` URI to a form that fills the unit square. Each symbol becomes a form of its own, so a
+ * Converts a drawing to a form that fills the unit square. Each symbol becomes a form of its own, so a
  * frame costs time and bytes for its distinct motifs, not for their thousands of copies.
  */
-export function recordSvg(pdf: Pdf, svgUri: string): Form {
-  const formsBySymbol = new Map<SymbolNode, Form>();
+export function recordDrawing(pdf: Pdf, { root, symbols }: Drawing): Form {
+  const symbolForms: Form[] = [];
 
-  function drawSymbol(symbol: SymbolNode): void {
-    const form = formsBySymbol.get(symbol) ?? recordForm(pdf, () => symbol.children.forEach(drawNode));
-    formsBySymbol.set(symbol, form);
-    drawForm(pdf, form);
+  function drawSymbol(index: number): void {
+    symbolForms[index] ??= recordForm(pdf, () => symbols[index]?.forEach(drawNode));
+    drawForm(pdf, symbolForms[index]);
   }
 
   function drawGroup({ matrix, clip, children }: GroupNode): void {
@@ -64,8 +62,8 @@ export function recordSvg(pdf: Pdf, svgUri: string): Form {
   function drawNode(node: DrawingNode): void {
     if (node.kind === 'path') drawPath(pdf, node);
     else if (node.kind === 'group') drawGroup(node);
-    else drawSymbol(node);
+    else drawSymbol(node.symbolIndex);
   }
 
-  return recordForm(pdf, () => drawNode(parseSvg(svgUri)));
+  return recordForm(pdf, () => drawNode(root));
 }
