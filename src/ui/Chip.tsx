@@ -20,7 +20,7 @@ export function Chip({ label, icon: ChipIcon, style, ...props }: ChipProps): Rea
   return (
     <Touchable {...props} style={[styles.chip, stateStyle, style]}>
       {ChipIcon && <ChipIcon color={colors[foreground]} size={18} />}
-      <Text variant="compact" color={foreground} style={[styles.label, !isChecked && styles.uncheckedLabel]}>
+      <Text variant="compact" color={foreground} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -73,6 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
   },
   choice: { flexGrow: 1 },
-  label: { flexShrink: 1 },
-  uncheckedLabel: { fontWeight: '400' },
+  label: { flexShrink: 1, fontWeight: '400' },
 });

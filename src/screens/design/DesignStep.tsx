@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, PixelRatio, StyleSheet, View, type ViewToken } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 import { DESIGNS } from '../../designs/catalogue';
 import { DESIGN_CATEGORIES, type Design } from '../../designs/design';
 import { DESIGN, DESIGN_FILTERS } from '../../i18n/messages/design';
@@ -13,8 +14,8 @@ import { useHost } from '../shared/appContext';
 import { Offscreen } from '../shared/Offscreen';
 import { PageFailureNotice } from '../shared/PageFailureNotice';
 import { useContentLoader } from '../shared/useContentLoader';
-import { useDocument } from '../shared/useDocument';
 import { DesignTile } from './DesignTile';
+import { useDocumentOnFocus } from './useDocumentOnFocus';
 import { useThumbnails } from './useThumbnails';
 
 const FILTERS = ['all', ...DESIGN_CATEGORIES] as const;
@@ -23,19 +24,26 @@ type Filter = (typeof FILTERS)[number];
 const THUMBNAIL_WIDTH_PX = PixelRatio.get() > 2 ? 420 : 320;
 /** Thumbnails rendered beyond the last visible one, ready for the next scroll. */
 const PREFETCH_COUNT = 4;
+const SCROLL_END_DELAY_MS = 120;
 const INITIAL_RANGE = { firstIndex: 0, lastIndex: 3 };
 
-function DesignGallery(): ReactElement {
+export function DesignStep(): ReactElement {
   const translate = useTranslate();
   const [filter, setFilter] = useState<Filter>('all');
   const [{ firstIndex, lastIndex }, setVisibleRange] = useState(INITIAL_RANGE);
+  const [isScrolling, setIsScrolling] = useState(false);
+  const scheduleScrollEnd = useDebouncedCallback(() => setIsScrolling(false), SCROLL_END_DELAY_MS);
   const designs = useMemo(
     () => DESIGNS.filter(({ category }) => filter === 'all' || category === filter),
     [filter],
   );
-  const requestedIds = designs.slice(firstIndex, lastIndex + 1 + PREFETCH_COUNT).map(({ id }) => id);
+  // In a browser the sheet shares the app's thread, so drawing during a scroll would drop frames.
+  const isPaused = !useIsFocused() || isScrolling;
+  const requestedIds = isPaused
+    ? []
+    : designs.slice(firstIndex, lastIndex + 1 + PREFETCH_COUNT).map(({ id }) => id);
   const { sheet, view } = useSheet(useHost().SheetFrame, translate(EDITOR.page));
-  const biodataDocument = useDocument();
+  const biodataDocument = useDocumentOnFocus();
   const thumbnails = useThumbnails(
     sheet,
     useContentLoader(biodataDocument),
@@ -48,6 +56,11 @@ function DesignGallery(): ReactElement {
     if (indexes.length > 0)
       setVisibleRange({ firstIndex: Math.min(...indexes), lastIndex: Math.max(...indexes) });
   }, []);
+
+  function trackScroll(): void {
+    setIsScrolling(true);
+    scheduleScrollEnd();
+  }
 
   function selectFilter(selected: Filter): void {
     setFilter(selected);
@@ -77,17 +90,13 @@ function DesignGallery(): ReactElement {
         numColumns={2}
         initialNumToRender={3}
         renderItem={({ item }) => <DesignTile design={item} dataUri={thumbnails.dataUris[item.id]} />}
+        onScroll={trackScroll}
         onViewableItemsChanged={trackVisibleRange}
         contentContainerStyle={styles.gallery}
       />
       <Offscreen>{view}</Offscreen>
     </>
   );
-}
-
-/** A tab stays mounted after it is left, so the gallery is dropped then, or it would redraw on each keystroke. */
-export function DesignStep(): ReactElement | null {
-  return useIsFocused() ? <DesignGallery /> : null;
 }
 
 const styles = StyleSheet.create({
