@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test as base, type Page } from '@playwright/test';
+import axe, { type AxeResults } from 'axe-core';
 import { openSheet, type SheetHarness } from '../support/sheetHarness';
 import { createInputWithValue, createSampleInput, MARKUP_TEXT } from '../support/sheetHarnessInputs';
 
@@ -76,7 +76,9 @@ test('the keyboard scrolls to the last page', async ({ page }) => {
 });
 
 test('axe finds no violation inside the iframe', async ({ page }) => {
-  const { violations, passes } = await new AxeBuilder({ page }).analyze();
+  for (const frame of page.frames()) await frame.evaluate(axe.source);
+
+  const { violations, passes } = await page.evaluate<AxeResults>('axe.run()');
 
   expect(violations).toEqual([]);
   expect(passes.map(({ id }) => id)).toContain('scrollable-region-focusable');
