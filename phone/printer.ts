@@ -27,8 +27,6 @@ async function printToTemporaryFile(sheet: Sheet, input: SheetInput): Promise<Fi
 
 export const printer: Printer = {
   // expo-print is a native module, so there is nothing to load.
-  preparePdf: () => Promise.resolve(),
-
   async createPdf(sheet, input) {
     const file = await printToTemporaryFile(sheet, input);
     try {

@@ -8,9 +8,9 @@ export interface SheetInput {
 
 /** The app's handle on one sheet page. Every call rejects on a timeout or a terminated renderer. */
 export interface Sheet {
-  /** Shows the fitted pages, scaled to the frame's width. Queued calls all use the newest `input`. */
+  /** Shows the fitted pages, scaled to the frame. Queued calls all use the newest `input`. */
   showPages(input: SheetInput): Promise<FitResult>;
-  /** Multiplies the zoom by `factor`, between the frame's width and four times that. */
+  /** Multiplies the zoom by `factor`, between 1 and 4. */
   zoomBy(factor: number): Promise<void>;
   /** Returns page one as a JPEG `data:` URI, `widthPx` wide. */
   renderThumbnail(input: SheetInput, widthPx: number): Promise<string>;

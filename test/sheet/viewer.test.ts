@@ -27,9 +27,16 @@ async function measureZoom(page: Page) {
 }
 
 test('the pages refit when the frame is resized', async ({ page }) => {
-  await page.setViewportSize({ width: 720, height: 640 });
+  await page.setViewportSize({ width: 720, height: 360 });
 
   await expect.poll(() => measureZoom(page)).toBeCloseTo(2, 1);
+});
+
+test('a tall, wide frame shows a whole page', async ({ page }) => {
+  await page.setViewportSize({ width: 900, height: 640 });
+
+  await expect(locateFirstPage(page)).toBeInViewport({ ratio: 1 });
+  await expect.poll(() => measureZoom(page)).toBeCloseTo(1.27, 1);
 });
 
 for (const { factor, expectedZoom } of [

@@ -37,11 +37,9 @@ export function DesignStep(): ReactElement {
     () => DESIGNS.filter(({ category }) => filter === 'all' || category === filter),
     [filter],
   );
+  const endIndex = lastIndex + 1 + (useIsFocused() ? PREFETCH_COUNT : 0);
   // In a browser the sheet shares the app's thread, so drawing during a scroll would drop frames.
-  const isPaused = !useIsFocused() || isScrolling;
-  const requestedIds = isPaused
-    ? []
-    : designs.slice(firstIndex, lastIndex + 1 + PREFETCH_COUNT).map(({ id }) => id);
+  const requestedIds = isScrolling ? [] : designs.slice(firstIndex, endIndex).map(({ id }) => id);
   const { sheet, view } = useSheet(useHost().SheetFrame, translate(EDITOR.page));
   const biodataDocument = useDocumentOnFocus();
   const thumbnails = useThumbnails(

@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMMON } from '../../i18n/messages/common';
 import { EDITOR, STEP_NAMES } from '../../i18n/messages/editor';
@@ -22,6 +22,11 @@ function EditorFrame({ step, children }: { step: Step; children: ReactNode }): R
   const id = useBiodataId();
   const isWide = useIsWide();
   const isFocused = useIsFocused();
+
+  // The gallery draws its first thumbnails while the family looks at the step before it.
+  useEffect(() => {
+    if (step === 'header') router.prefetch(getStepPath(id, 'design'));
+  }, [id, step]);
 
   const openStep = (target: Step): void => router.navigate(getStepPath(id, target));
   const openPreview = (): void => router.navigate(getPreviewPath(id));
@@ -56,6 +61,11 @@ function EditorFrame({ step, children }: { step: Step; children: ReactNode }): R
   );
 }
 
+/** In a browser, a step that was left would otherwise stay in the tab order. */
+function StepScene({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[styles.fill, !useIsFocused() && { visibility: 'hidden' }]}>{children}</View>;
+}
+
 /** The four steps as tabs. The system's Back returns through the steps that were visited. */
 export function EditorLayout(): ReactElement {
   const backgroundColor = useColors().background;
@@ -64,11 +74,8 @@ export function EditorLayout(): ReactElement {
       <Tabs
         backBehavior="history"
         tabBar={() => null}
-        screenOptions={({ navigation }) => ({
-          headerShown: false,
-          // In a browser, a step that was left would otherwise stay in the tab order.
-          sceneStyle: { backgroundColor, visibility: navigation.isFocused() ? 'visible' : 'hidden' },
-        })}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
+        screenLayout={({ children }) => <StepScene>{children}</StepScene>}
         layout={({ state, children }) => (
           <EditorFrame step={STEPS[state.index] ?? 'form'}>{children}</EditorFrame>
         )}

@@ -31,14 +31,14 @@ export function useExporter(
 ): Exporter {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
-  const { device, files, monitor, printer } = useHost();
+  const { device, files, printer } = useHost();
   const { saveFiles, shareFile } = useFileDelivery();
   const { runningTask, runTask } = useTaskRunner();
 
   const isPageShown = pageCount !== undefined;
   useEffect(() => {
-    if (isPageShown) loadInput().then((input) => printer.preparePdf(sheet, input), monitor.reportError);
-  }, [isPageShown, loadInput, monitor, printer, sheet]);
+    if (isPageShown) void printer.preparePdf?.();
+  }, [isPageShown, printer]);
 
   async function renderFiles(format: FileFormat): Promise<OutputFile[]> {
     const baseName = buildBaseName(biodataDocument.name, biodataDocument.language, { hasOmissions });

@@ -20,6 +20,13 @@ function canLevelHeadings(left: DocumentSection[], right: DocumentSection[]): bo
   return left.length === 2 && right.length === 2 && lineDifference <= MAX_LEVELED_LINE_DIFFERENCE;
 }
 
+/** Beside a column that is this many lines shorter, a long section is better off with the full width. */
+const MAX_COLUMN_LINE_DIFFERENCE = 14;
+
+function isUnbalanced(left: DocumentSection[], right: DocumentSection[]): boolean {
+  return Math.abs(estimateLineCount(left) - estimateLineCount(right)) > MAX_COLUMN_LINE_DIFFERENCE;
+}
+
 /** Splits `sections` between two columns that start with the given lines of photo. */
 function balanceColumns(
   sections: DocumentSection[],
@@ -49,6 +56,7 @@ export function renderTwoColumns(sections: DocumentSection[], design: Design, ph
   const withPhotoRight = balanceColumns(sections, 0, photoLineCount);
   const isPhotoLeft = withPhotoLeft.lineCount < withPhotoRight.lineCount;
   const { left, right, lineCount } = isPhotoLeft ? withPhotoLeft : withPhotoRight;
+  if (!photoHtml && isUnbalanced(left, right)) return renderSections(sections, design);
   const columns = [
     renderHalf(left, design, isPhotoLeft ? photoHtml : ''),
     renderHalf(right, design, isPhotoLeft ? '' : photoHtml),

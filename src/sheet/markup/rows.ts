@@ -14,11 +14,18 @@ function getValueStyle(value: string): Style {
   return isLongWord ? { '--word-scale': MAX_FULL_SIZE_WORD_LENGTH / value.length } : {};
 }
 
+/** Keeps a short closing bracket, such as the age after a birth date, on one line. */
+function renderValueText(value: string): string {
+  const [, start, bracket] = /^(.{1,80} )(\([^()\n]{1,14}\))$/.exec(value) ?? [];
+  if (start === undefined || bracket === undefined) return escapeHtml(value);
+  return `<span>${escapeHtml(start)}<span class="unbroken">${escapeHtml(bracket)}</span></span>`;
+}
+
 function renderRow({ label, value }: DocumentRow, style: RowStyle): string {
   return renderBox(label.length + value.length > MAX_TILE_LENGTH ? 'row is-long' : 'row', [
     `<div class="label"><span class="label-text">${escapeHtml(label)}</span></div>`,
     style === 'colon' ? '<div class="colon">:</div>' : '',
-    `<div class="value"${renderStyle(getValueStyle(value))}>${escapeHtml(value)}</div>`,
+    `<div class="value"${renderStyle(getValueStyle(value))}>${renderValueText(value)}</div>`,
   ]);
 }
 
@@ -64,6 +71,9 @@ export const ROWS_CSS = css`
     flex: 1 0 0px;
     max-width: 100%;
     white-space: pre-line;
+  }
+  .unbroken {
+    white-space: nowrap;
   }
   .half .value,
   .rows-tiles .value {

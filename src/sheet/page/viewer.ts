@@ -10,6 +10,7 @@ const MAX_ZOOM = 4;
 const MAX_RASTER_WIDTH_PX = 1800;
 /** A canvas is resampled on its way to the screen, which visibly softens it at a lower ratio. */
 const MIN_RASTER_PIXEL_RATIO = 2;
+const MIN_WHOLE_PAGE_HEIGHT_PX = 480;
 const MARGIN_PX = 20;
 const LIST_WIDTH_PX = PAGE_WIDTH_PX + 2 * MARGIN_PX;
 
@@ -17,7 +18,7 @@ const VIEWER_CSS = /* CSS */ `
 .viewer { position: fixed; top: 0; left: 0; width: 100%; height: 100%; overflow: auto scroll; touch-action: pan-x pan-y; scrollbar-width: thin; scrollbar-color: #8888 transparent; }
 .viewer:focus-visible { outline-offset: -2px; }
 .page canvas { display: block; flex: none; }
-.viewer-extent { overflow: hidden; }
+.viewer-extent { margin: 0 auto; overflow: hidden; }
 .viewer-list { width: ${LIST_WIDTH_PX}px; padding-top: ${MARGIN_PX}px; transform-origin: 0 0; pointer-events: none; }
 .viewer-list > .page { margin: 0 ${MARGIN_PX}px ${MARGIN_PX}px; box-shadow: 0 2px 12px #0004; }`;
 
@@ -35,8 +36,12 @@ let zoom = 1;
 /** Set while the drawings are canvases, which appear much sooner than SVG images but blur when enlarged. */
 let raster: { scale: number; pages: HTMLElement[] } | null = null;
 
+/** Zoom 1 shows a whole page in a tall viewer, and fills the width of a short one. */
 function getScale(): number {
-  return (viewer.clientWidth * zoom) / LIST_WIDTH_PX;
+  const { clientWidth, clientHeight } = viewer;
+  const heightScale =
+    clientHeight >= MIN_WHOLE_PAGE_HEIGHT_PX ? clientHeight / (PAGE_HEIGHT_PX + 2 * MARGIN_PX) : Infinity;
+  return Math.min(clientWidth / LIST_WIDTH_PX, heightScale) * zoom;
 }
 
 function replacePages(copies: HTMLElement[]): void {
@@ -61,7 +66,8 @@ export function zoomBy(
   factor: number,
   center: Point = { x: viewer.clientWidth / 2, y: viewer.clientHeight / 2 },
 ): void {
-  const { scrollLeft, scrollTop } = viewer;
+  const { scrollTop } = viewer;
+  const scrollLeft = viewer.scrollLeft - extent.offsetLeft;
   const nextZoom = Math.min(MAX_ZOOM, Math.max(1, zoom * factor));
   const ratio = nextZoom / zoom;
   zoom = nextZoom;

@@ -1,6 +1,6 @@
 /**
- * Returns the length of the text in those lines of `element` that end above `limitY`. The element holds at
- * most one text node. The result is one of the engine's own line breaks, so it never divides a conjunct.
+ * Returns the length of the text in those lines of `element` that end above `limitY`. An element with
+ * markup is not split, and gives 0. The result is one of the engine's own line breaks, so it never divides a conjunct.
  */
 export function measureFittingLength(element: HTMLElement, limitY: number): number {
   const text = element.firstChild;

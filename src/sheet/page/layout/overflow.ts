@@ -6,6 +6,8 @@ import { measureFittingLength } from './fittingLength';
 const BOTTOM_RESERVE_PX = 24;
 /** An overflowing row that has less room than this, about four lines, moves to the next page whole. */
 const MIN_SPLIT_HEIGHT_PX = 72;
+/** So does a row of up to this height, about eight lines. */
+const MAX_UNSPLIT_HEIGHT_PX = 180;
 
 /** How many UTF-16 code units of a row's label and value stay on the page. */
 interface RowSplit {
@@ -18,7 +20,9 @@ interface RowSplit {
 function measureRowSplit(row: DocumentRow, element: HTMLElement, limitY: number): RowSplit {
   const { top, bottom } = element.getBoundingClientRect();
   if (bottom <= limitY) return { row, element, labelLength: row.label.length, valueLength: row.value.length };
-  if (limitY - top < MIN_SPLIT_HEIGHT_PX) return { row, element, labelLength: 0, valueLength: 0 };
+  if (limitY - top < MIN_SPLIT_HEIGHT_PX || bottom - top <= MAX_UNSPLIT_HEIGHT_PX) {
+    return { row, element, labelLength: 0, valueLength: 0 };
+  }
   return {
     row,
     element,
