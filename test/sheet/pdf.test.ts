@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { readPdf, readPdfStreams } from '../support/readPdf';
+import { readPdf } from '../support/readPdf';
 import { SAMPLE_NAME } from '../support/sampleBiodata';
 import { openSheet } from '../support/sheetHarness';
 import {
