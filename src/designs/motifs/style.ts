@@ -40,10 +40,6 @@ export function getGoldColors({ accent, accentLight, primary }: DrawContext): Mo
   return { fill: accent, detail: accentLight, outline: primary };
 }
 
-export function getPetalColors({ secondary, secondaryLight, paper }: DrawContext): MotifColors {
-  return { fill: secondary, detail: secondaryLight, outline: paper };
-}
-
 /** Pale petals with deep outlines, which are legible on `primary`, `accent` and `paper`. */
 export function getBloomColors({ secondary, paper, primary }: DrawContext): MotifColors {
   return {

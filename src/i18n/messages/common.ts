@@ -1,7 +1,6 @@
 import type { Localized } from '../language';
 
 export const COMMON = {
-  appName: { mr: 'बौद्ध बायोडाटा', hi: 'बौद्ध बायोडाटा', en: 'Buddhist Biodata' },
   back: { mr: 'मागे', hi: 'वापस', en: 'Back' },
   close: { mr: 'बंद करा', hi: 'बंद करें', en: 'Close' },
   cancel: { mr: 'रद्द करा', hi: 'रद्द करें', en: 'Cancel' },
