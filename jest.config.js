@@ -21,6 +21,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // On two cores, Jest's default is one worker.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     {

@@ -11,6 +11,8 @@ function createMetroConfig(projectRoot) {
   // Babel inlines EXPO_PUBLIC_* values, and Metro's cache key does not include them by default.
   const publicVariables = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   config.cacheVersion = JSON.stringify(publicVariables.sort());
+  // On two cores, Metro's default is one worker.
+  config.maxWorkers = Math.max(config.maxWorkers, 2);
   return config;
 }
 

@@ -23,9 +23,11 @@ export function createChunkWriter<Message>(postChunk: (chunk: string) => void): 
 }
 
 /** Returns a function that takes chunks in any order, and calls `onMessage` for each complete message. */
-export function createChunkReader<Message>(onMessage: (message: Message) => void): (chunk: string) => void {
+export function createChunkReader<Message>(onMessage: (message: Message) => void): (chunk: unknown) => void {
   const partialMessages = new Map<number, Map<number, string>>();
   return (chunk) => {
+    // Browser extensions post messages of their own between frames.
+    if (typeof chunk !== 'string' || !chunk.startsWith('{"messageId":')) return;
     const { messageId, index, count, text } = JSON.parse(chunk) as Chunk;
     const texts = partialMessages.get(messageId) ?? new Map<number, string>();
     partialMessages.set(messageId, texts.set(index, text));

@@ -33,3 +33,9 @@ test('a surrogate pair on a chunk boundary survives a UTF-8 bridge', () => {
 
   expect(readChunks(chunks)).toEqual([message]);
 });
+
+test('messages from other scripts are ignored', () => {
+  expect(readChunks(['ping', { from: 'extension' }, '{"topic":1}', ...writeChunks('short')])).toEqual([
+    'short',
+  ]);
+});
