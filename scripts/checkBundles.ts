@@ -1,4 +1,4 @@
-// Checks what `build:web` and `build:phone` produced, and the Android manifest.
+// Usage: checkBundles [webDirectory]. Checks what `build:web` and `build:phone` produced, and the manifest.
 import { readFileSync } from 'node:fs';
 import {
   listSourceMaps,
@@ -39,9 +39,10 @@ function findBundleProblems({ sourceMapDirectory, entryPoint, forbiddenPattern }
 }
 
 async function main(): Promise<void> {
+  const webDirectory = process.argv[2] ?? WEB_OUTPUT_DIRECTORY;
   const problems = [
     ...BUNDLE_RULES.flatMap(findBundleProblems),
-    ...listSourceMaps(WEB_OUTPUT_DIRECTORY).map((mapPath) => `${mapPath}: source map would be published`),
+    ...listSourceMaps(webDirectory).map((mapPath) => `${mapPath}: source map would be published`),
     ...(await findManifestProblems()),
   ];
   if (problems.length > 0) {
