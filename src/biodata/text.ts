@@ -3,6 +3,7 @@ const UNPRINTABLE = /[\u0000-\u0008\u000E-\u001F\u007F\uFFFE\uFFFF]/g;
 /** Zero-width spaces and direction marks. The joiners U+200C and U+200D shape Devanagari and stay. */
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const LINE_BREAK = /[\n\r\v\f\u2028\u2029]/;
+const EDGE_PUNCTUATION = ' \t\n,;:/|-–—।॥';
 
 /** Returns `text` as it prints: single spaces, no blank lines, no unprintable characters. */
 export function normalizeText(text: string): string {
@@ -17,6 +18,15 @@ export function normalizeText(text: string): string {
       .filter((line) => /[^\u200C\u200D ]/.test(line))
       .join('\n')
   );
+}
+
+/** Trims `characters` from both ends. A loop, because `/[…]+$/` takes quadratic time. */
+export function trimCharacters(text: string, characters: string = EDGE_PUNCTUATION): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && characters.includes(text.charAt(start))) start++;
+  while (end > start && characters.includes(text.charAt(end - 1))) end--;
+  return text.slice(start, end);
 }
 
 /** Counts code points, so that an emoji counts once. */

@@ -44,7 +44,7 @@ export function toDocument(
   function toRow(field: Field): DocumentRow {
     return {
       fieldId: field.id,
-      label: normalizeText(getFieldLabel(field, language)),
+      label: toPrintedText(getFieldLabel(field, language)),
       value: toPrintedText(formatValue(field, language, today)),
     };
   }

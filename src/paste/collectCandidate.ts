@@ -1,9 +1,10 @@
 import type { FieldKey, Section } from '../biodata/model';
+import { trimCharacters } from '../biodata/text';
 import type { Entry } from './entry';
 import { prefixLabel, type FieldCollector } from './fieldCollector';
 import { hasTopic, isBirthMoment, type Label } from './labels';
 import { buildPhraseSet, containsWord, foldText } from './phrases';
-import { hasDigit, trimCharacters } from './punctuation';
+import { hasDigit } from './punctuation';
 import { getTopicSection, isFieldKey, PHONE_TOPICS } from './topics';
 import { readBloodGroup } from './values/bloodGroup';
 import { readDate } from './values/date';

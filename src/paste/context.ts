@@ -1,9 +1,9 @@
 import { parsePhoneList } from '../biodata/phone';
+import { trimCharacters } from '../biodata/text';
 import { isSendersMessage } from './continuation';
 import type { Entry } from './entry';
 import { hasTopic, isAboutRelative, isKnownLabel, type Label } from './labels';
 import { buildPhraseSet, foldText, foldWords, splitWords } from './phrases';
-import { trimCharacters } from './punctuation';
 import { BIRTH_TOPICS, isFieldKey, WORK_TOPICS } from './topics';
 import { HONORIFICS } from './vocabulary/prose';
 import type { Topic } from './vocabulary/topics';

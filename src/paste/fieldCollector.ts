@@ -1,8 +1,8 @@
 import { createCustomField, createField, FIELD_KEYS } from '../biodata/fields';
 import { MAX_FIELD_COUNT } from '../biodata/limits';
 import type { FieldKey, NewField, Section } from '../biodata/model';
+import { trimCharacters } from '../biodata/text';
 import type { Language } from '../i18n/language';
-import { trimCharacters } from './punctuation';
 import { readPicker } from './values/picker';
 
 const MAX_CUSTOM_FIELD_COUNT = MAX_FIELD_COUNT - FIELD_KEYS.length;

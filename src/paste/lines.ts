@@ -1,5 +1,5 @@
-import { normalizeText } from '../biodata/text';
-import { hasContent, trimCharacters } from './punctuation';
+import { normalizeText, trimCharacters } from '../biodata/text';
+import { hasContent } from './punctuation';
 import { isChatNotice, removeChatMarks, startsMessage } from './whatsApp';
 
 export interface Line {

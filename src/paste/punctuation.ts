@@ -1,6 +1,5 @@
 /** A digit or a letter of any script: everything outside the blocks of punctuation, symbols and emoji. */
 const CONTENT = /[0-9A-Za-z\u00C0-\u0902\u0904-\u0963\u0966-\u1FFF\u3040-\uD7FF]/;
-const EDGE_PUNCTUATION = ' \t\n,;:/|-–—।॥';
 
 export function hasContent(text: string): boolean {
   return CONTENT.test(text);
@@ -8,13 +7,4 @@ export function hasContent(text: string): boolean {
 
 export function hasDigit(text: string): boolean {
   return /[0-9०-९]/.test(text);
-}
-
-/** Trims `characters` from both ends. A loop, because `/[…]+$/` takes quadratic time. */
-export function trimCharacters(text: string, characters: string = EDGE_PUNCTUATION): string {
-  let start = 0;
-  let end = text.length;
-  while (start < end && characters.includes(text.charAt(start))) start++;
-  while (end > start && characters.includes(text.charAt(end - 1))) end--;
-  return text.slice(start, end);
 }

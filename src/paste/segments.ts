@@ -1,8 +1,9 @@
+import { trimCharacters } from '../biodata/text';
 import { findInnerLabels } from './innerLabels';
 import type { Label } from './labels';
 import { findLeadingLabel } from './leadingLabel';
 import type { Line } from './lines';
-import { hasContent, trimCharacters } from './punctuation';
+import { hasContent } from './punctuation';
 import { tokenizeLine, type Separator } from './tokens';
 
 /** A label with the text up to the next label on its line, or text without a label. */

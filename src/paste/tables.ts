@@ -1,8 +1,9 @@
 import { MAX_LABEL_LENGTH } from '../biodata/limits';
+import { trimCharacters } from '../biodata/text';
 import { allowsSeveralLines } from './continuation';
 import { canBeValue, hasTopic, isAboutRelative, matchLabel } from './labels';
 import type { Line } from './lines';
-import { hasDigit, trimCharacters } from './punctuation';
+import { hasDigit } from './punctuation';
 import { splitSegments } from './segments';
 
 const MIN_STACKED_LABEL_COUNT = 3;

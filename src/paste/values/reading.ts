@@ -1,6 +1,7 @@
+import { trimCharacters } from '../../biodata/text';
 import { toLatinDigits } from '../../i18n/digits';
 import { buildPhraseIndex, foldText, WORD } from '../phrases';
-import { hasContent, trimCharacters } from '../punctuation';
+import { hasContent } from '../punctuation';
 import { NUMBER_WORDS } from '../vocabulary/values';
 
 /** A value in its stored form, and the typed text that is not part of it. */

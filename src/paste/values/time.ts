@@ -1,7 +1,8 @@
+import { trimCharacters } from '../../biodata/text';
 import { toIsoTime, type IsoTime } from '../../biodata/times';
 import { DAY_PERIOD_NAMES } from '../../i18n/words/calendar';
 import { buildPhraseIndex, buildPhraseSet, foldText, foldWords, WORD } from '../phrases';
-import { hasContent, hasDigit, trimCharacters } from '../punctuation';
+import { hasContent, hasDigit } from '../punctuation';
 import { CLOCK_WORDS, DAY_PERIOD_SYNONYMS } from '../vocabulary/values';
 import {
   MAX_READING_LENGTH,
