@@ -66,6 +66,7 @@ export function renderTwoColumns(sections: DocumentSection[], design: Design, ph
   });
 }
 
+/** A row takes at most 7% of its section's spare height, so the rows of a short column stay together. */
 export const COLUMNS_CSS = css`
   .page {
     --column-gap: 1.6em;
@@ -77,6 +78,9 @@ export const COLUMNS_CSS = css`
   }
   .half + .half {
     margin-left: var(--column-gap);
+  }
+  .half .row {
+    flex-grow: 0.07;
   }
   .half .rows-colon .row {
     padding: 0.12em 0;

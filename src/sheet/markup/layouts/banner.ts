@@ -1,5 +1,5 @@
-import type { DocumentSection } from '../../../biodata/document';
 import type { Design } from '../../../designs/design';
+import type { SheetContent } from '../../content';
 import { renderTwoColumns } from '../columns';
 import { css } from '../css';
 import { BANNER_VINE_MM, PETAL_EDGE_MM } from '../drawings/layoutOrnaments';
@@ -10,10 +10,11 @@ import { renderImage } from '../images';
 import { renderLetterhead } from '../letterhead';
 import { renderPhoto } from '../photo';
 import { renderSections } from '../sections';
-import type { Layout } from './layout';
+import { isShortContent, type Layout } from './layout';
 
-function renderBody(sections: DocumentSection[], design: Design): string {
-  if (design.rowStyle !== 'tiles') return renderTwoColumns(sections, design);
+function renderBody(content: SheetContent, design: Design): string {
+  const { sections } = content;
+  if (design.rowStyle !== 'tiles' && !isShortContent(content)) return renderTwoColumns(sections, design);
   const { body, footerHtml } = splitContactFooter(sections, design);
   return renderSections(body, design) + footerHtml;
 }
@@ -33,7 +34,7 @@ export const banner: Layout = {
         renderImage('banner-vine'),
         renderImage('bottom-edge'),
         renderLetterhead([identity, renderPhoto(content, design)]),
-      ]) + renderBody(content.sections, design)
+      ]) + renderBody(content, design)
     );
   },
   css: css`

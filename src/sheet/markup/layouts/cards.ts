@@ -1,21 +1,28 @@
+import type { Design } from '../../../designs/design';
+import type { SheetContent } from '../../content';
 import { renderTwoColumns } from '../columns';
 import { css } from '../css';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
 import { renderLetterhead } from '../letterhead';
 import { renderPhoto } from '../photo';
-import type { Layout } from './layout';
+import { renderSections } from '../sections';
+import { isShortContent, type Layout } from './layout';
 
-/** The photo beside the header and name, over two columns of tinted cards. */
+function renderCards(content: SheetContent, design: Design): string {
+  return isShortContent(content)
+    ? renderSections(content.sections, design)
+    : renderTwoColumns(content.sections, design);
+}
+
+/** The photo beside the header and name, over tinted cards: in two columns, or in one for short content. */
 export const cards: Layout = {
   className: 'cards',
   maxBodySizePt: 13,
-  needsPhoto: true,
+  maxShortBodySizePt: 15,
   render(content, design) {
     const identity = renderBox('column', [renderCenteredHeader(content, design), renderName(content)]);
-    return (
-      renderLetterhead([renderPhoto(content, design), identity]) + renderTwoColumns(content.sections, design)
-    );
+    return renderLetterhead([renderPhoto(content, design), identity]) + renderCards(content, design);
   },
   css: css`
     .page.cards {
@@ -39,6 +46,10 @@ export const cards: Layout = {
       padding: 0.7em 0.9em;
       border-radius: 0.8em;
       background-color: var(--tint);
+    }
+    .cards .content > .section {
+      margin-top: 0.6em;
+      padding: 0.45em 1.2em;
     }
   `,
 };

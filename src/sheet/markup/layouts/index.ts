@@ -1,10 +1,10 @@
 import type { Design, LayoutId } from '../../../designs/design';
 import type { SheetContent } from '../../content';
-import { estimateLineCount, FULL_PAGE_LINE_COUNT } from '../lineCount';
+import { estimateLineCount } from '../lineCount';
 import { banner } from './banner';
 import { cards } from './cards';
 import { cover } from './cover';
-import type { Layout } from './layout';
+import { isShortContent, type Layout } from './layout';
 import { marginHeadings } from './marginHeadings';
 import { medallion } from './medallion';
 import { photoLeft } from './photoLeft';
@@ -38,14 +38,14 @@ const ENGLISH_SIZE_REDUCTION_PT = 1;
 export const LAYOUTS_CSS = [...Object.values(LAYOUTS), cover].map((layout) => layout.css).join('');
 
 /** Returns the design's layout, or a plainer one if `content` is too short to fill it. */
-export function selectLayout({ sections, photo }: SheetContent, design: Design): Layout {
-  const lineCount = estimateLineCount(sections);
-  if (lineCount <= MAX_COVER_LINE_COUNT) return cover;
+export function selectLayout(content: SheetContent, design: Design): Layout {
+  if (estimateLineCount(content.sections) <= MAX_COVER_LINE_COUNT) return cover;
   const layout = LAYOUTS[design.layout];
-  return layout.needsPhoto && !photo && lineCount < FULL_PAGE_LINE_COUNT ? photoRight : layout;
+  return layout.needsPhoto && !content.photo && isShortContent(content) ? photoRight : layout;
 }
 
 export function getMaxBodySizePt(content: SheetContent, design: Design): number {
-  const { maxBodySizePt } = selectLayout(content, design);
-  return content.language === 'en' ? maxBodySizePt - ENGLISH_SIZE_REDUCTION_PT : maxBodySizePt;
+  const { maxBodySizePt, maxShortBodySizePt = maxBodySizePt } = selectLayout(content, design);
+  const sizePt = isShortContent(content) ? maxShortBodySizePt : maxBodySizePt;
+  return content.language === 'en' ? sizePt - ENGLISH_SIZE_REDUCTION_PT : sizePt;
 }

@@ -1,23 +1,34 @@
+import type { DocumentSection } from '../../../biodata/document';
+import type { SheetContent } from '../../content';
 import { css } from '../css';
 import { COLUMN_MANDALA_RADIUS_MM, PETAL_EDGE_MM } from '../drawings/layoutOrnaments';
 import { renderCenteredHeader, renderName } from '../header';
 import { renderBox } from '../html';
 import { renderImage } from '../images';
+import { estimateLineCount } from '../lineCount';
 import { renderPhoto } from '../photo';
 import { renderSections, renderSplit } from '../sections';
-import type { Layout } from './layout';
+import { isShortContent, type Layout } from './layout';
 import { splitPanelSection } from './panelSection';
 
 const MAX_PANEL_LINE_COUNT = 34;
+/** Fewer lines leave the main column half empty, so it keeps the personal details. */
+const MIN_MAIN_LINE_COUNT = 11;
+
+function listPanelSectionIds({ sections }: SheetContent): DocumentSection['id'][] {
+  const mainLineCount = estimateLineCount(sections.filter(({ id }) => id !== 'personal'));
+  return mainLineCount < MIN_MAIN_LINE_COUNT ? ['contact'] : ['personal', 'contact'];
+}
 
 /** A deep column down the paper's left edge holds the photo and the personal details. It covers the frame. */
 export const sideColumn: Layout = {
   className: 'side-column',
   maxBodySizePt: 14,
+  maxShortBodySizePt: 16,
   render(content, design) {
     const { panel, main } = splitPanelSection(
       content.sections,
-      ['personal', 'contact'],
+      listPanelSectionIds(content),
       MAX_PANEL_LINE_COUNT,
     );
     const columns = [
@@ -26,7 +37,7 @@ export const sideColumn: Layout = {
         renderImage('column-mandala'),
         renderPhoto(content, design),
         renderSections(panel, { ...design, headingStyle: 'underline', rowStyle: 'tiles', bullet: undefined }),
-        content.photo ? '' : renderImage('panel-lotus'),
+        !content.photo || isShortContent(content) ? renderImage('panel-lotus') : '',
       ]),
       renderBox('column main aligns-labels', [
         renderCenteredHeader(content, design),

@@ -8,6 +8,7 @@ import type { Layout } from './layout';
 export const twoColumns: Layout = {
   className: 'two-columns',
   maxBodySizePt: 13,
+  maxShortBodySizePt: 14,
   needsPhoto: true,
   render(content, design) {
     return (
