@@ -1,7 +1,5 @@
-import { buildConfig } from '../src/buildConfig';
+import { createRemoteServices } from '../src/createRemoteServices';
 import type { Host } from '../src/host';
-import { createMonitor } from '../src/monitoring/createMonitor';
-import { createHttpStudio } from '../src/studio/httpStudio';
 import { device } from './device';
 import { files } from './files';
 import { imagePicker } from './imagePicker';
@@ -12,7 +10,6 @@ import { records } from './records';
 import { SheetFrame } from './SheetFrame';
 
 export function createWebHost(): Host {
-  const { appVersion, feedbackEmail, sentryDsn, studioUrl } = buildConfig;
   return {
     records,
     journal,
@@ -22,8 +19,6 @@ export function createWebHost(): Host {
     printer,
     SheetFrame,
     device,
-    monitor: createMonitor({ dsn: sentryDsn, appVersion, loadSdk: () => import('./sentry') }),
-    studio: studioUrl ? createHttpStudio(studioUrl) : null,
-    feedbackEmail,
+    ...createRemoteServices(() => import('./sentry')),
   };
 }
