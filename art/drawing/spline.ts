@@ -112,6 +112,11 @@ export function sampleSpline(pointList: PointList, closure: Closure, spacing: nu
   });
 }
 
+/** Returns a factor that is 0 at the first and last of `sampleCount` samples, and 1 at the middle. */
+export function getTaper(index: number, sampleCount: number): number {
+  return Math.abs(Math.sin((Math.PI * index) / (sampleCount - 1))) ** 0.7;
+}
+
 export function getBounds(points: Point[], margin: number): Bounds {
   const xValues = points.map((point) => point.x);
   const yValues = points.map((point) => point.y);

@@ -1,6 +1,14 @@
 import { createHash } from 'node:crypto';
 
-import { buildPathData, formatPoint, getBounds, getDirection, getPoint, sampleSpline } from './spline';
+import {
+  buildPathData,
+  formatPoint,
+  getBounds,
+  getDirection,
+  getPoint,
+  getTaper,
+  sampleSpline,
+} from './spline';
 import type { Bounds, Closure, Point, PointList } from './spline';
 
 /** A fragment of SVG. */
@@ -53,7 +61,7 @@ function fillElement(tagAndGeometry: string, paint: Paint): Markup {
     : `${paint.definition}<${tagAndGeometry} fill="url(#${paint.id})"/>`;
 }
 
-/** The filter region hugs the shape, because the cost of a blur grows with the region's area. */
+/** The filter region is the shape's bounds, because the cost of a blur grows with the region's area. */
 function applyOptions(element: Markup, points: Point[], { opacity = 1, blur = 0 }: PaintOptions): Markup {
   if (blur === 0) return applyOpacity(opacity, element);
   const { x, y, width, height } = getBounds(points, blur * 3 + 2);
@@ -115,7 +123,7 @@ export function strokeTapered(
         getPoint(samples, index - 1, 'open'),
         getPoint(samples, index + 1, 'open'),
       );
-      const taper = Math.abs(Math.sin((Math.PI * index) / (samples.length - 1))) ** 0.7;
+      const taper = getTaper(index, samples.length);
       const offset = (side * width * taper) / 2;
       return { x: point.x - tangent.y * offset, y: point.y + tangent.x * offset };
     });

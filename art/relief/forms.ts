@@ -1,4 +1,4 @@
-import { getBounds, getDirection, getDistance, getPoint, sampleSpline } from '../drawing/spline';
+import { getBounds, getDirection, getDistance, getPoint, getTaper, sampleSpline } from '../drawing/spline';
 import type { PointList } from '../drawing/spline';
 import { addToRegion, blurMap, createHeightMap, getValue, rasterizeMask } from './heightMap';
 import type { HeightMap } from './heightMap';
@@ -41,7 +41,7 @@ export function createFold(line: PointList, height: number, upperWidth: number, 
       const previous = getPoint(samples, index - 1, 'open');
       const next = getPoint(samples, index + 1, 'open');
       const tangent = getDirection(previous, next);
-      const taper = Math.abs(Math.sin((Math.PI * index) / (samples.length - 1))) ** 0.7;
+      const taper = getTaper(index, samples.length);
       const weight = getDistance(previous, next) / 2 / (stampLength * Math.sqrt(2 * Math.PI));
       addToRegion(map, getBounds([point], GAUSSIAN_EXTENT * Math.max(maxWidth, stampLength)), (x, y) => {
         const along = ((x - point.x) * tangent.x + (y - point.y) * tangent.y) / stampLength;

@@ -18,8 +18,8 @@ function getJitter(seed: number): number {
   return Math.sin(seed * 12.9898);
 }
 
-/** Hangs a copy of `leaf` from each of `points`, each turned and scaled a little differently. */
-function hangLeaves(leaf: string, points: string): Markup {
+/** Draws `leaf` tip down at each of `points`, with jitter in its rotation and scale. */
+function drawHangingLeaves(leaf: string, points: string): Markup {
   return parsePoints(points).map((point) => {
     const seed = point.x * 3 + point.y * 7;
     const scale = 1 - point.y / 300 - point.x / 500 + 0.08 * getJitter(seed + 1);
@@ -46,15 +46,18 @@ export const bodhiCanopy = createFrame(createInsets({ sides: 24, top: 36, bottom
     context.clipToPath(
       tracePageRect(6),
       mirrorLeftToRight(context, [
-        hangLeaves(
+        drawHangingLeaves(
           paleLeaf,
           '14,9 24,9 35,8 46,9 57,8 68,9 79,8 90,9 100,9 20,21 31,20 43,20 54,19 66,19 78,17 12,30 15,42 11,55 14,69 12,86 12,104',
         ),
         drawStem('6,34 11,21 24,13.5 44,13.5 64,11.5 84,12.5 104,10', { color: bark, width: 2.6 }),
         drawStem('7,20 11,38 10,58 12,78 10.5,98 12,116', { color: bark, width: 1.2 }),
-        hangLeaves(middleLeaf, '18,9 40,17 51,8 62,15 73,8 86,15 24,18 15,33 10,47 14,62 11,94'),
-        hangLeaves(deepLeaf, '11,11 30,8 33,18 50,17 62,7 73,15 84,7 97,13 15,22 10,36 15,51 11,72 12,118'),
-        hangLeaves(goldLeaf, '41,7 57,20 93,7 22,14 10,60 15,82 13,108'),
+        drawHangingLeaves(middleLeaf, '18,9 40,17 51,8 62,15 73,8 86,15 24,18 15,33 10,47 14,62 11,94'),
+        drawHangingLeaves(
+          deepLeaf,
+          '11,11 30,8 33,18 50,17 62,7 73,15 84,7 97,13 15,22 10,36 15,51 11,72 12,118',
+        ),
+        drawHangingLeaves(goldLeaf, '41,7 57,20 93,7 22,14 10,60 15,82 13,108'),
         placeAt({ x: 101, y: 284, rotation: -90, scale: 0.75 }, deepLeaf),
         placeAt({ x: 89, y: 284, scaleX: -0.7, scaleY: 0.7 }, drawFlourish(context, accent)),
         placeAt({ x: 12.4, y: 284.6 }, [

@@ -48,7 +48,7 @@ export const garlandToran = createFrame(createInsets({ sides: 23, top: 31.5, bot
   const leaf = drawNarrowLeaf(context, { size: 12, ...getSolidColors(context), outline: accentLight });
   const bud = drawLotusBud(context, { size: 7, ...getBloomColors(context) });
 
-  function drawString(flowerCount: number): Markup {
+  function drawFlowerString(flowerCount: number): Markup {
     const length = flowerCount * 3.9;
     return [
       mirrorX(placeAt({ y: length - 3, rotation: 152, scale: 0.55 }, leaf)),
@@ -70,10 +70,10 @@ export const garlandToran = createFrame(createInsets({ sides: 23, top: 31.5, bot
   return [
     drawBand({ outer: 5, inner: 6.4, fill: primary }),
     repeatAcross(context, { inset: 15, y: 10, spacing: SWAG_WIDTH }, swag),
-    repeatAcross(context, { inset: 33, y: 12, spacing: SWAG_WIDTH }, drawString(3)),
+    repeatAcross(context, { inset: 33, y: 12, spacing: SWAG_WIDTH }, drawFlowerString(3)),
     mirrorLeftToRight(context, [
-      placeAt({ x: 10.4, y: 12 }, drawString(66)),
-      placeAt({ x: 15.8, y: 12 }, drawString(28)),
+      placeAt({ x: 10.4, y: 12 }, drawFlowerString(66)),
+      placeAt({ x: 15.8, y: 12 }, drawFlowerString(28)),
     ]),
     repeatAcross(context, { inset: 8, y: 284.4, spacing: 19.4 }, [
       mirrorX([
