@@ -3,6 +3,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import pTimeout from 'p-timeout';
 import type { Printer } from '../src/host';
 import type { Sheet, SheetInput } from '../src/sheet/sheet';
+import { getErrorCode } from './errorCode';
 
 const PRINT_TIMEOUT_MS = 30_000;
 /** A4 in whole points, at a text size that ignores the system's font setting. */
@@ -26,7 +27,6 @@ async function printToTemporaryFile(sheet: Sheet, input: SheetInput): Promise<Fi
 }
 
 export const printer: Printer = {
-  // expo-print is a native module, so there is nothing to load.
   async createPdf(sheet, input) {
     const file = await printToTemporaryFile(sheet, input);
     try {
@@ -42,7 +42,7 @@ export const printer: Printer = {
     try {
       await printAsync({ uri });
     } catch (error) {
-      if ((error as { code?: string }).code !== CANCELLED_ERROR_CODE) throw error;
+      if (getErrorCode(error) !== CANCELLED_ERROR_CODE) throw error;
     }
   },
 };

@@ -10,7 +10,7 @@ import {
   readMetadata,
 } from './pictures';
 
-/** Plays the user and the operating system around one host. */
+/** Simulates the user and the operating system for one host. */
 export interface HostDriver {
   /** `task` may run in a browser, so it uses only its parameters. */
   evaluate<Result, Argument = undefined>(
@@ -55,8 +55,11 @@ function defineRecordTests(test: DefineTest, expect: Expect): void {
   }
 
   for (const store of ['records', 'journal', 'photos'] as const) {
-    test(`${store}: a missing key can be removed and reads as null`, async ({ evaluate }) => {
-      await evaluate((host, name) => host[name].remove('missing'), store);
+    test(`${store}: removing a missing key succeeds`, async ({ evaluate }) => {
+      expect(await evaluate((host, name) => host[name].remove('missing'), store)).toEqual(undefined);
+    });
+
+    test(`${store}: a missing key reads as null`, async ({ evaluate }) => {
       expect(
         await evaluate<unknown, typeof store>((host, name) => host[name].read('missing'), store),
       ).toEqual(null);
@@ -138,11 +141,15 @@ async function cropImage({ evaluate, answerCropper }: HostDriver, answer: 'confi
 }
 
 function defineImagePickerTests(test: DefineTest, expect: Expect): void {
-  test('pickImage: a camera photo becomes an upright, scaled JPEG', async (driver) => {
+  test('pickImage: a camera photo becomes a JPEG within maxSidePx', async (driver) => {
     const { bytes, width, height } = await pickImage(driver, await createCameraJpeg(800, 600));
     const metadata = await readMetadata(bytes);
     expect([width, height]).toEqual([300, 400]);
     expect([metadata.format, metadata.width, metadata.height]).toEqual(['jpeg', 300, 400]);
+  });
+
+  test('pickImage: the EXIF orientation is applied', async (driver) => {
+    const { bytes } = await pickImage(driver, await createCameraJpeg(800, 600));
     expect(await readCornerColors(bytes)).toEqual(['blue', 'red', 'white', 'green']);
   });
 
