@@ -5,4 +5,5 @@ export { EditorLayout } from './editor/EditorLayout';
 export { FormStep } from './form/FormStep';
 export { HeaderStep } from './header/HeaderStep';
 export { PhotoStep } from './photo/PhotoStep';
-export { PreviewScreen } from './preview/PreviewScreen';
+export { PreviewScene } from './preview/PreviewScene';
+export { ProofreadingList } from './preview/ProofreadingList';

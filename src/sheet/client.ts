@@ -61,7 +61,7 @@ export function createSheetClient(): SheetClient {
     return queue.runExclusive(call);
   }
 
-  async function callWithInput<Name extends Exclude<MethodName, 'zoomBy'>>(
+  async function callWithInput<Name extends Exclude<MethodName, 'clearPages' | 'zoomBy'>>(
     method: Name,
     input: SheetInput,
     otherParams: Omit<MethodParams<Name>, 'input'>,
@@ -78,9 +78,15 @@ export function createSheetClient(): SheetClient {
       shownInput = input;
       return enqueueCall(() => callWithInput('showPages', shownInput ?? input, {}));
     },
+    async clearPages() {
+      if (!shownInput) return;
+      shownInput = null;
+      unwrapReply(await enqueueCall(() => getMountedConnection().sendRequest('clearPages', {}, {})));
+    },
     async zoomBy(factor) {
       unwrapReply(await enqueueCall(() => getMountedConnection().sendRequest('zoomBy', { factor }, {})));
     },
+    fitPages: (input) => enqueueCall(() => callWithInput('fitPages', input, {})),
     renderThumbnail: (input, widthPx) =>
       enqueueCall(() => callWithInput('renderThumbnail', input, { widthPx })),
     async renderJpegs(input) {

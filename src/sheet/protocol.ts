@@ -22,8 +22,10 @@ export interface FrozenPages {
 
 export interface PageMethods {
   showPages: { params: { input: PageInput }; result: FitResult };
+  clearPages: { params: Record<string, never>; result: null };
   zoomBy: { params: { factor: number }; result: null };
-  /** The result is a JPEG `data:` URI. */
+  fitPages: { params: { input: PageInput }; result: FitResult };
+  /** The result is a PNG `data:` URI. */
   renderThumbnail: { params: { input: PageInput; widthPx: number }; result: string };
   /** The result has one JPEG `data:` URI a page. */
   renderJpegs: { params: { input: PageInput }; result: string[] };

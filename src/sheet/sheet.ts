@@ -10,9 +10,13 @@ export interface SheetInput {
 export interface Sheet {
   /** Shows the fitted pages, scaled to the frame. Queued calls all use the newest `input`. */
   showPages(input: SheetInput): Promise<FitResult>;
+  /** Removes the pages that are shown, and resets the zoom. */
+  clearPages(): Promise<void>;
   /** Multiplies the zoom by `factor`, between 1 and 4. */
   zoomBy(factor: number): Promise<void>;
-  /** Returns page one as a JPEG `data:` URI, `widthPx` wide. */
+  /** Fits the pages without showing them. */
+  fitPages(input: SheetInput): Promise<FitResult>;
+  /** Returns page one without its paper and frame, as a transparent PNG `data:` URI that is `widthPx` wide. */
   renderThumbnail(input: SheetInput, widthPx: number): Promise<string>;
   /** Returns one 1240x1754 JPEG a page. */
   renderJpegs(input: SheetInput): Promise<Uint8Array[]>;

@@ -5,9 +5,11 @@ interface FormState {
   validatedBiodataId: string | null;
   /** The field that the form should open, scroll to and focus. */
   focusFieldId: string | null;
+  /** False when the request comes from a dialog or another tab, which must release the focus first. */
+  isFocusImmediate: boolean;
 }
 
-const initialState: FormState = { validatedBiodataId: null, focusFieldId: null };
+const initialState: FormState = { validatedBiodataId: null, focusFieldId: null, isFocusImmediate: false };
 
 export const formSlice = createSlice({
   name: 'form',
@@ -18,6 +20,11 @@ export const formSlice = createSlice({
     },
     fieldFocusRequested(state, { payload: fieldId }: PayloadAction<string>) {
       state.focusFieldId = fieldId;
+      state.isFocusImmediate = false;
+    },
+    nextFieldRequested(state, { payload: fieldId }: PayloadAction<string>) {
+      state.focusFieldId = fieldId;
+      state.isFocusImmediate = true;
     },
     fieldFocused(state) {
       state.focusFieldId = null;
@@ -25,4 +32,4 @@ export const formSlice = createSlice({
   },
 });
 
-export const { validationFailed, fieldFocusRequested, fieldFocused } = formSlice.actions;
+export const { validationFailed, fieldFocusRequested, nextFieldRequested, fieldFocused } = formSlice.actions;

@@ -9,6 +9,8 @@ export interface InputProps extends TextInputProps {
   /** The accessible name. The caller shows it, or uses `TextField`. */
   label: string;
   isInvalid?: boolean;
+  /** Gives a one-line input a Next key, which keeps the keyboard open. */
+  onNext?(): void;
 }
 
 export const INPUT_BOX_STYLE = {
@@ -20,11 +22,15 @@ export const INPUT_BOX_STYLE = {
 } as const;
 
 /** It has no `maxLength` and rewrites nothing, because transliterating and voice keyboards are still composing. */
-export function Input({ label, isInvalid = false, style, ...props }: InputProps): ReactElement {
+export function Input({ label, isInvalid = false, onNext, style, ...props }: InputProps): ReactElement {
   const colors = useColors();
   const stateStyle = isInvalid
     ? { borderColor: colors.error, borderWidth: 2 }
     : { borderColor: colors.outline };
+  const nextKeyProps: TextInputProps =
+    onNext && !props.multiline
+      ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext }
+      : {};
   return (
     <TextInput
       aria-label={label}
@@ -33,6 +39,7 @@ export function Input({ label, isInvalid = false, style, ...props }: InputProps)
       autoComplete="off"
       importantForAutofill="no"
       spellCheck={false}
+      {...nextKeyProps}
       {...props}
       style={[
         styles.input,

@@ -62,7 +62,7 @@ test('check 6: the chosen header image and a custom line are at the top', async 
 });
 
 test('check 7: another design changes the layout and no value', async ({ app }) => {
-  await app.openApp('/preview/sample', sample);
+  await app.openApp('/edit/sample/preview', sample);
   const boxBefore = await app.sheetPages.getByText(SAMPLE_NAME).boundingBox();
   await app.pressButtons('edit', 'tab-design', `design-${DESIGNS[1].id}`, 'next');
   expect(await app.sheetPages.getByText(SAMPLE_NAME).boundingBox()).not.toEqual(boxBefore);

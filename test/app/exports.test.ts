@@ -6,7 +6,7 @@ import { expect, test } from './fixtures';
 const sample = createSampleBiodata();
 
 test('every file is named after the person', async ({ app }) => {
-  await app.openApp('/preview/sample', sample);
+  await app.openApp('/edit/sample/preview', sample);
   const names = [];
   for (const testIds of [['save-pdf'], ['save-jpg'], ['save-word', 'save-docx'], ['save-word', 'save-doc']]) {
     names.push((await app.downloadFile(...testIds)).name);
@@ -19,7 +19,7 @@ test('every file is named after the person', async ({ app }) => {
 test('a second page is announced, and saved as a second JPG', async ({ app, page }) => {
   const downloads = [];
   page.on('download', (download) => downloads.push(download));
-  await app.openApp('/preview/sample', createSampleBiodata({ rowCount: 60 }));
+  await app.openApp('/edit/sample/preview', createSampleBiodata({ rowCount: 60 }));
   await expect(app.getElement('page-count')).toContainText('२ पानांचा');
   await app.pressButtons('save-jpg');
   await expect.poll(() => downloads.length).toBe(2);
@@ -28,13 +28,13 @@ test('a second page is announced, and saved as a second JPG', async ({ app, page
 
 test('markup prints as typed', async ({ app }) => {
   const value = `<b>A & "B"</b> </script>`;
-  await app.openApp('/preview/sample', updateField(sample, 'name', { value }));
+  await app.openApp('/edit/sample/preview', updateField(sample, 'name', { value }));
   await expect(app.sheetPages).toContainText(value);
   expect((await readPdf((await app.downloadFile('save-pdf')).bytes)).text).toContain(value);
 });
 
 test('a shared copy leaves out what was ticked, and the biodata keeps it', async ({ app }) => {
-  await app.openApp('/preview/sample', sample);
+  await app.openApp('/edit/sample/preview', sample);
   const { bytes } = await app.downloadFile('share', 'omit-contact', 'omit-income', 'omit-photo', 'share-pdf');
   const pdf = await readPdf(bytes);
   expect(pdf.text).toContain(SAMPLE_NAME);
@@ -44,7 +44,7 @@ test('a shared copy leaves out what was ticked, and the biodata keeps it', async
 });
 
 test('a second share leaves out the same details, under a name of its own', async ({ app }) => {
-  await app.openApp('/preview/sample', sample);
+  await app.openApp('/edit/sample/preview', sample);
   await app.downloadFile('share', 'omit-contact', 'share-jpg');
   const { name, bytes } = await app.downloadFile('share', 'share-pdf');
   expect(name).toBe(`${SAMPLE_NAME} संक्षिप्त बायोडाटा.pdf`);
@@ -56,7 +56,7 @@ test('Share hands the text to the share sheet', async ({ app, page }) => {
     navigator.canShare = () => true;
     navigator.share = async ({ text }) => void (window.sharedText = text);
   });
-  await app.openApp('/preview/sample', sample);
+  await app.openApp('/edit/sample/preview', sample);
   await app.pressButtons('share', 'share-text');
   await expect.poll(() => page.evaluate(() => window.sharedText)).toContain(`नाव : ${SAMPLE_NAME}`);
 });

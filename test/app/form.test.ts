@@ -131,3 +131,27 @@ test("the browser's Back closes a dialog and stays on the screen", async ({ app,
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(app.getElement('picker-height')).toBeVisible();
 });
+
+test('Enter moves on through the boxes of the next field', async ({ app, page }) => {
+  await app.getElement('field-name').press('Enter');
+  await page.keyboard.press('Enter');
+  await expect(app.getElement('field-birthDate-month')).toBeFocused();
+});
+
+test("Enter in a section's last field opens the next section", async ({ app }) => {
+  await app.getElement('field-expectations').press('Enter');
+  await expect(app.getElement('field-education')).toBeFocused();
+});
+
+test('Enter skips a hidden field', async ({ app }) => {
+  await app.pressButtons('hide-birthDate');
+  await app.getElement('field-name').press('Enter');
+  await expect(app.getElement('field-birthTime')).toBeFocused();
+});
+
+test('the sheet keeps no page while the form hides it', async ({ app, page }) => {
+  await app.pressButtons('preview');
+  await app.sheetPages.waitFor();
+  await app.pressButtons('edit');
+  await expect(page.frameLocator('iframe').locator('.page')).toHaveCount(0);
+});

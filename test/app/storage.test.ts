@@ -89,7 +89,7 @@ test('a file that is no backup is refused', async ({ app }) => {
 });
 
 test('a backup is suggested after the first export only', async ({ app }) => {
-  await app.openApp('/preview/sample', sample);
+  await app.openApp('/edit/sample/preview', sample);
   await app.downloadFile('save-jpg');
   await app.pressButtons('home', 'suggestion-decline');
   await app.downloadFile('card', 'preview', 'save-jpg');

@@ -1,4 +1,6 @@
-import { create, type Font } from 'fontkit';
+import type { Font } from 'fontkit';
+import { create, registerFormat } from 'fontkit/core';
+import { TTFFont } from 'fontkit/formats/TTFFont';
 import type { Language } from '../../src/i18n/language';
 import { decodeDataUri } from '../../src/sheet/dataUri';
 import { loadFace } from '../../src/sheet/loadFace';
@@ -9,6 +11,9 @@ interface ParsedFace {
   font: Font;
   shapeWord: WordShaper;
 }
+
+// fontkit's main entry would also unpack the tables of its own shapers, which HarfBuzz replaces.
+registerFormat(TTFFont);
 
 const parsedFacesById = new Map<string, ParsedFace>();
 

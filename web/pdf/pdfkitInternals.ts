@@ -2,6 +2,9 @@
 import type { Font } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
+/** Starting the compressor takes longer than writing a small motif, and saves few bytes. */
+const MIN_COMPRESSED_BYTES = 400;
+
 export type Pdf = PDFKit.PDFDocument;
 
 /** A form XObject: drawing commands that are stored once and can be drawn many times. */
@@ -19,6 +22,8 @@ export interface GlyphPosition {
 
 interface Reference {
   id: number;
+  compress: boolean;
+  data: { Filter?: string; Length?: number };
   end(): void;
 }
 
@@ -52,6 +57,14 @@ export function createDocument(title: string, language: string): Pdf {
   return pdf;
 }
 
+function endStream(stream: Reference): void {
+  if ((stream.data.Length ?? 0) < MIN_COMPRESSED_BYTES) {
+    stream.compress = false;
+    delete stream.data.Filter;
+  }
+  stream.end();
+}
+
 /** Redirects what `draw` paints on `pdf` into a new form. */
 export function recordForm(pdf: Pdf, draw: () => void): Form {
   const internals = getInternals(pdf);
@@ -73,7 +86,7 @@ export function recordForm(pdf: Pdf, draw: () => void): Form {
   draw();
   pdf.restore();
   page.resources.end();
-  form.end();
+  endStream(form);
 
   internals._ctm = matrix;
   Object.assign(page, { content, resources });

@@ -1,75 +1,51 @@
-import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { FlatList, PixelRatio, StyleSheet, View, type ViewToken } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { DESIGNS } from '../../designs/catalogue';
 import { DESIGN_CATEGORIES, type Design } from '../../designs/design';
 import { DESIGN, DESIGN_FILTERS } from '../../i18n/messages/design';
-import { EDITOR } from '../../i18n/messages/editor';
-import { useSheet } from '../../sheet/useSheet';
 import { ChoiceChips } from '../../ui/Chip';
 import { COLUMN_STYLE } from '../../ui/Screen';
 import { useTranslate } from '../../ui/translation';
-import { useHost } from '../shared/appContext';
-import { Offscreen } from '../shared/Offscreen';
-import { PageFailureNotice } from '../shared/PageFailureNotice';
-import { useContentLoader } from '../shared/useContentLoader';
+import { useEditor } from '../editor/editorContext';
+import { PageFailureNotice } from '../editor/PageFailureNotice';
+import type { EditorTab } from '../shared/paths';
 import { DesignTile } from './DesignTile';
-import { useDocumentOnFocus } from './useDocumentOnFocus';
 import { useThumbnails } from './useThumbnails';
+import { useVisibleRange, type IndexRange } from './useVisibleRange';
 
 const FILTERS = ['all', ...DESIGN_CATEGORIES] as const;
 type Filter = (typeof FILTERS)[number];
 
-const THUMBNAIL_WIDTH_PX = PixelRatio.get() > 2 ? 420 : 320;
+const COLUMN_COUNT = 2;
+const FIRST_SCREEN_RANGE = { start: 0, end: 4 };
 /** Thumbnails rendered beyond the last visible one, ready for the next scroll. */
 const PREFETCH_COUNT = 4;
-const SCROLL_END_DELAY_MS = 120;
-const INITIAL_RANGE = { firstIndex: 0, lastIndex: 3 };
+
+function listRequestedDesigns(designs: Design[], visibleRange: IndexRange | null, tab: EditorTab): Design[] {
+  // In a browser the sheet shares the app's thread, so drawing during a scroll would drop frames.
+  if (!visibleRange) return [];
+  if (tab === 'header') return designs.slice(visibleRange.start, visibleRange.end);
+  return tab === 'design' ? designs.slice(visibleRange.start, visibleRange.end + PREFETCH_COUNT) : [];
+}
 
 export function DesignStep(): ReactElement {
   const translate = useTranslate();
+  const { tab } = useEditor();
   const [filter, setFilter] = useState<Filter>('all');
-  const [{ firstIndex, lastIndex }, setVisibleRange] = useState(INITIAL_RANGE);
-  const [isScrolling, setIsScrolling] = useState(false);
-  const scheduleScrollEnd = useDebouncedCallback(() => setIsScrolling(false), SCROLL_END_DELAY_MS);
   const designs = useMemo(
     () => DESIGNS.filter(({ category }) => filter === 'all' || category === filter),
     [filter],
   );
-  const endIndex = lastIndex + 1 + (useIsFocused() ? PREFETCH_COUNT : 0);
-  // In a browser the sheet shares the app's thread, so drawing during a scroll would drop frames.
-  const requestedIds = isScrolling ? [] : designs.slice(firstIndex, endIndex).map(({ id }) => id);
-  const { sheet, view } = useSheet(useHost().SheetFrame, translate(EDITOR.page));
-  const biodataDocument = useDocumentOnFocus();
-  const thumbnails = useThumbnails(
-    sheet,
-    useContentLoader(biodataDocument),
-    requestedIds,
-    THUMBNAIL_WIDTH_PX,
-  );
-
-  const trackVisibleRange = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    const indexes = viewableItems.map(({ index }) => index ?? 0);
-    if (indexes.length > 0)
-      setVisibleRange({ firstIndex: Math.min(...indexes), lastIndex: Math.max(...indexes) });
-  }, []);
-
-  function trackScroll(): void {
-    setIsScrolling(true);
-    scheduleScrollEnd();
-  }
-
-  function selectFilter(selected: Filter): void {
-    setFilter(selected);
-    setVisibleRange(INITIAL_RANGE);
+  const { visibleRange, listProps } = useVisibleRange(FIRST_SCREEN_RANGE);
+  const thumbnails = useThumbnails(listRequestedDesigns(designs, visibleRange, tab));
+  const [hasDrawnFirstScreen, setHasDrawnFirstScreen] = useState(false);
+  if (!hasDrawnFirstScreen && Object.keys(thumbnails.dataUris).length >= FIRST_SCREEN_RANGE.end) {
+    setHasDrawnFirstScreen(true);
   }
 
   return (
     <>
-      {thumbnails.hasFailed && (
-        <PageFailureNotice biodataDocument={biodataDocument} onRetry={thumbnails.retry} />
-      )}
+      {thumbnails.hasFailed && tab === 'design' && <PageFailureNotice onRetry={thumbnails.retry} />}
       <View style={styles.filters}>
         <ChoiceChips
           testIDPrefix="filter"
@@ -77,7 +53,7 @@ export function DesignStep(): ReactElement {
           values={FILTERS}
           selectedValue={filter}
           getLabel={(value) => translate(DESIGN_FILTERS[value])}
-          onSelect={selectFilter}
+          onSelect={setFilter}
         />
       </View>
       <FlatList<Design>
@@ -85,14 +61,15 @@ export function DesignStep(): ReactElement {
         testID="gallery"
         data={designs}
         extraData={thumbnails.dataUris}
-        numColumns={2}
-        initialNumToRender={3}
-        renderItem={({ item }) => <DesignTile design={item} dataUri={thumbnails.dataUris[item.id]} />}
-        onScroll={trackScroll}
-        onViewableItemsChanged={trackVisibleRange}
+        numColumns={COLUMN_COUNT}
+        initialNumToRender={FIRST_SCREEN_RANGE.end / COLUMN_COUNT}
+        maxToRenderPerBatch={2}
+        // Mounting the tiles that are out of view would delay the first screen.
+        windowSize={hasDrawnFirstScreen ? undefined : 2}
+        renderItem={({ item }) => <DesignTile design={item} contentUri={thumbnails.dataUris[item.id]} />}
         contentContainerStyle={styles.gallery}
+        {...listProps}
       />
-      <Offscreen>{view}</Offscreen>
     </>
   );
 }

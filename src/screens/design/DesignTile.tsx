@@ -7,14 +7,15 @@ import { optionsChanged } from '../../store/edits';
 import { Tile } from '../../ui/Tile';
 import { useTranslate } from '../../ui/translation';
 import { useBiodata, useEditDispatch } from '../shared/BiodataScope';
+import { FRAME_IMAGES } from './generated/frameImages';
 
-export const DesignTile = memo(function DesignTile({
-  design,
-  dataUri,
-}: {
+interface Props {
   design: Design;
-  dataUri: string | undefined;
-}): ReactElement {
+  /** The family's own text and pictures, once they are drawn. */
+  contentUri: string | undefined;
+}
+
+export const DesignTile = memo(function DesignTile({ design, contentUri }: Props): ReactElement {
   const translate = useTranslate();
   const dispatchEdit = useEditDispatch();
   const isSelected = useBiodata((biodata) => biodata.designId === design.id);
@@ -28,14 +29,10 @@ export const DesignTile = memo(function DesignTile({
         onPress={() => dispatchEdit(optionsChanged({ designId: design.id }))}
         style={styles.tile}
       >
-        <View style={[styles.page, { backgroundColor: design.palette.tint }]}>
-          {dataUri !== undefined && (
-            <Image
-              testID="thumbnail"
-              source={{ uri: dataUri }}
-              fadeDuration={0}
-              style={StyleSheet.absoluteFill}
-            />
+        <View style={[styles.page, { backgroundColor: design.palette.paper }]}>
+          <Image testID="frame" source={FRAME_IMAGES[design.id]} fadeDuration={0} style={styles.layer} />
+          {contentUri !== undefined && (
+            <Image testID="thumbnail" source={{ uri: contentUri }} fadeDuration={0} style={styles.layer} />
           )}
         </View>
       </Tile>
@@ -47,4 +44,5 @@ const styles = StyleSheet.create({
   cell: { width: '50%', padding: 4 },
   tile: { flexGrow: 1 },
   page: { width: '100%', aspectRatio: PAGE_WIDTH_MM / PAGE_HEIGHT_MM },
+  layer: { position: 'absolute', width: '100%', height: '100%' },
 });

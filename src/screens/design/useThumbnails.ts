@@ -1,54 +1,55 @@
 import { useEffect, useRef, useState } from 'react';
+import { PixelRatio } from 'react-native';
+import type { Design } from '../../designs/design';
 import type { SheetContent } from '../../sheet/content';
-import type { Sheet } from '../../sheet/sheet';
+import { useEditor } from '../editor/editorContext';
 import { useHost } from '../shared/appContext';
 
+const THUMBNAIL_WIDTH_PX = PixelRatio.get() > 2 ? 420 : 320;
+
 interface Thumbnails {
-  /** JPEG `data:` URIs by design id. */
+  /** Page one without its paper and frame, as PNG `data:` URIs by design id. */
   dataUris: Readonly<Record<string, string>>;
   hasFailed: boolean;
   retry(): void;
 }
 
-interface ThumbnailCache {
-  loadContent: () => Promise<SheetContent>;
+interface Results {
+  /** Identifies the content that was rendered. */
+  loadContent?: () => Promise<SheetContent>;
   dataUris: Record<string, string>;
+  failure?: { error: unknown };
 }
 
-const NO_DATA_URIS: ThumbnailCache['dataUris'] = {};
+const NO_RESULTS: Results = { dataUris: {} };
 
-/** Renders the missing thumbnails of `designIds` one at a time, in order. New content discards them all. */
-export function useThumbnails(
-  sheet: Sheet,
-  loadContent: () => Promise<SheetContent>,
-  designIds: readonly string[],
-  widthPx: number,
-): Thumbnails {
+/** Renders the missing thumbnails of `designs` one at a time, in order. New content discards them all. */
+export function useThumbnails(designs: readonly Design[]): Thumbnails {
   const { monitor } = useHost();
-  const [cache, setCache] = useState<ThumbnailCache>({ loadContent, dataUris: NO_DATA_URIS });
-  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  const { sheet, loadContent } = useEditor();
+  const [results, setResults] = useState(NO_RESULTS);
   const isRendering = useRef(false);
-  const dataUris = cache.loadContent === loadContent ? cache.dataUris : NO_DATA_URIS;
-  const nextDesignId = designIds.find((designId) => dataUris[designId] === undefined);
+  const { dataUris, failure } = results.loadContent === loadContent ? results : NO_RESULTS;
+  const designId = designs.find(({ id }) => dataUris[id] === undefined)?.id;
 
   useEffect(() => {
-    if (nextDesignId === undefined || failure || isRendering.current) return;
+    if (designId === undefined || failure || isRendering.current) return;
     isRendering.current = true;
     loadContent()
-      .then((content) => sheet.renderThumbnail({ content, designId: nextDesignId }, widthPx))
+      .then((content) => sheet.renderThumbnail({ content, designId }, THUMBNAIL_WIDTH_PX))
       .finally(() => {
         isRendering.current = false;
       })
       .then(
-        (dataUri) => setCache({ loadContent, dataUris: { ...dataUris, [nextDesignId]: dataUri } }),
-        (error: unknown) => setFailure({ error }),
+        (dataUri) => setResults({ loadContent, dataUris: { ...dataUris, [designId]: dataUri } }),
+        (error: unknown) => setResults({ loadContent, dataUris, failure: { error } }),
       );
-  }, [cache, dataUris, failure, loadContent, nextDesignId, sheet, widthPx]);
+  }, [dataUris, designId, failure, loadContent, results, sheet]);
 
   // Reported from an effect, so that the rejection caused by unmounting is not.
   useEffect(() => {
     if (failure) monitor.reportError(failure.error);
   }, [failure, monitor]);
 
-  return { dataUris, hasFailed: failure !== null, retry: () => setFailure(null) };
+  return { dataUris, hasFailed: failure !== undefined, retry: () => setResults({ loadContent, dataUris }) };
 }

@@ -7,28 +7,23 @@ import { BottomBar } from '../../ui/Screen';
 import { useTranslate } from '../../ui/translation';
 import { STEPS, type Step } from '../shared/paths';
 import { ProblemsDialog } from '../shared/ProblemsDialog';
+import { useOpenTab } from '../shared/useOpenTab';
 import { useValidation } from '../shared/useValidation';
-
-interface Props {
-  step: Step;
-  onOpenStep(step: Step): void;
-  onFinish(): void;
-}
 
 /** A missing name does not stop Next, so that a family can look at the designs before typing. */
 function isMistyped(problem: Problem): boolean {
   return problem.kind === 'field' && problem.code !== 'nameEmpty';
 }
 
-export function NextBar({ step, onOpenStep, onFinish }: Props): ReactElement {
+export function NextBar({ step }: { step: Step }): ReactElement {
   const translate = useTranslate();
+  const openTab = useOpenTab();
   const { problems, checkBiodata, clearProblems } = useValidation();
   const nextStep = STEPS[STEPS.indexOf(step) + 1];
 
   function goForward(): void {
     clearProblems();
-    if (nextStep) onOpenStep(nextStep);
-    else onFinish();
+    openTab(nextStep ?? 'preview');
   }
 
   function checkAndGoForward(): void {
@@ -52,7 +47,6 @@ export function NextBar({ step, onOpenStep, onFinish }: Props): ReactElement {
       {problems.length > 0 && (
         <ProblemsDialog
           problems={problems}
-          onOpenStep={onOpenStep}
           onClose={clearProblems}
           footer={
             <Button testID="fix-later" mode="text" label={translate(EDITOR.fixLater)} onPress={goForward} />

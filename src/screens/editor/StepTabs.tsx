@@ -6,16 +6,12 @@ import { MAX_BAR_FONT_SCALE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useTranslate } from '../../ui/translation';
 import { STEPS, type Step } from '../shared/paths';
+import { useOpenTab } from '../shared/useOpenTab';
 
-export function StepTabs({
-  currentStep,
-  onSelect,
-}: {
-  currentStep: Step;
-  onSelect(step: Step): void;
-}): ReactElement {
+export function StepTabs({ currentStep }: { currentStep: Step }): ReactElement {
   const translate = useTranslate();
   const colors = useColors();
+  const openTab = useOpenTab();
   return (
     <View role="tablist" style={styles.strip}>
       {STEPS.map((step) => {
@@ -26,7 +22,7 @@ export function StepTabs({
             testID={`tab-${step}`}
             role="tab"
             aria-selected={isCurrent}
-            onPress={() => onSelect(step)}
+            onPress={() => openTab(step)}
             style={[styles.tab, isCurrent && { borderColor: colors.gold }]}
           >
             <Text

@@ -16,7 +16,7 @@ import { GUTTER } from '../../ui/theme';
 import { useTranslate } from '../../ui/translation';
 import { useAppDispatch, useAppSelector } from '../shared/appContext';
 import { BiodataScope, useBiodata } from '../shared/BiodataScope';
-import { getPreviewPath, openFromHome } from '../shared/paths';
+import { getEditorPath, openFromHome } from '../shared/paths';
 import { useTaskRunner } from '../shared/useTaskRunner';
 
 const ROLE_NAMES = { label: FORM.label, headerLine: HEADER.line, titleLine: HEADER.title };
@@ -69,7 +69,8 @@ function EnglishCopy(): ReactElement {
 
   async function storeCopy(): Promise<void> {
     const spellings = Object.fromEntries(rows.map(({ typedText, spelling }) => [typedText.id, spelling]));
-    openFromHome(getPreviewPath(await dispatch(addBiodata(toEnglishBiodata(source, spellings)))));
+    const copyId = await dispatch(addBiodata(toEnglishBiodata(source, spellings)));
+    openFromHome(getEditorPath(copyId, 'preview'));
   }
 
   return (

@@ -18,6 +18,7 @@ import { getToday } from '../shared/today';
 import { FieldHeader } from './FieldHeader';
 import { FieldProblem } from './FieldProblem';
 import { useFocusRequest } from './useFocusRequest';
+import { useNextFieldFocus } from './useNextFieldFocus';
 
 const TypingHelpLink = memo(function TypingHelpLink(): ReactElement {
   const translate = useTranslate();
@@ -43,6 +44,7 @@ export const FieldRow = memo(function FieldRow({ fieldId }: { fieldId: string })
   const field = useAppSelector((state) => selectField(state, biodataId, fieldId));
   const isValidated = useAppSelector((state) => state.form.validatedBiodataId === biodataId);
   const { rowRef, inputRef } = useFocusRequest(fieldId);
+  const focusNextField = useNextFieldFocus(fieldId);
   if (!field) return null;
 
   const hint = field.hidden ? FORM.hiddenNote : field.key !== 'custom' && FIELD_HINTS[field.key];
@@ -71,6 +73,7 @@ export const FieldRow = memo(function FieldRow({ fieldId }: { fieldId: string })
           inputRef={inputRef}
           problemCode={shownProblemCode}
           onChange={(content) => dispatchEdit(fieldChanged(replaceContent(field, content)))}
+          onSubmit={focusNextField}
         />
         {field.key === 'name' && <TypingHelpLink />}
       </View>

@@ -43,10 +43,8 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
   const filledCount = useBiodata((biodata) =>
     isExpanded ? null : listFields(biodata).filter(isFieldFilled).length,
   );
-  const hasFocusRequest = useAppSelector(
-    ({ form }) => form.focusFieldId !== null && fieldIds.includes(form.focusFieldId),
-  );
-  if (hasFocusRequest && !isExpanded) setIsExpanded(true);
+  const focusFieldId = useAppSelector(({ form }) => fieldIds.find((id) => id === form.focusFieldId) ?? null);
+  if (focusFieldId !== null && !isExpanded) setIsExpanded(true);
 
   function toggleSection(): void {
     isScrollPending.current = !isExpanded;
@@ -74,7 +72,7 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
       />
       {isExpanded && (
         <>
-          <SortableList ids={fieldIds} renderRow={renderRow} onMove={moveField} />
+          <SortableList ids={fieldIds} pinnedId={focusFieldId} renderRow={renderRow} onMove={moveField} />
           <Block>
             <Button
               testID={`add-field-${section}`}

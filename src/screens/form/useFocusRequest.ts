@@ -1,10 +1,10 @@
 import { useEffect, useRef, type RefObject } from 'react';
-import type { TextInput, View } from 'react-native';
+import { Keyboard, type TextInput, type View } from 'react-native';
 import { fieldFocused } from '../../store/formSlice';
 import { useScroller } from '../../ui/sortable/DragScrollView';
 import { useAppDispatch, useAppSelector } from '../shared/appContext';
 
-/** Lets a closing dialog release the focus, and a screen transition end. */
+/** Lets a closing dialog release the focus, and the form's tab appear. */
 const FOCUS_DELAY_MS = 350;
 
 /** Scrolls to the row and focuses its input when the store requests `fieldId`. */
@@ -15,18 +15,23 @@ export function useFocusRequest(fieldId: string): {
   const dispatch = useAppDispatch();
   const { scrollToView } = useScroller();
   const isRequested = useAppSelector((state) => state.form.focusFieldId === fieldId);
+  const isImmediate = useAppSelector((state) => isRequested && state.form.isFocusImmediate);
   const rowRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
     if (!isRequested) return;
-    const timer = setTimeout(() => {
-      inputRef.current?.focus();
+    function focusRow(): void {
+      // A picker has no input, and the keyboard would cover it.
+      if (inputRef.current) inputRef.current.focus();
+      else Keyboard.dismiss();
       if (rowRef.current) scrollToView(rowRef.current);
       dispatch(fieldFocused());
-    }, FOCUS_DELAY_MS);
+    }
+    if (isImmediate) return focusRow();
+    const timer = setTimeout(focusRow, FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, isRequested, scrollToView]);
+  }, [dispatch, isImmediate, isRequested, scrollToView]);
 
   return { rowRef, inputRef };
 }

@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 import { GUTTER, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useAppLanguage, useTranslate } from '../../ui/translation';
-import { getStepPath } from '../shared/paths';
+import { getEditorPath } from '../shared/paths';
 import { StoredImage } from '../shared/StoredImage';
 
 interface Props {
@@ -33,7 +33,7 @@ export const BiodataCard = memo(function BiodataCard({ biodata, onOpenMenu }: Pr
     <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
       <Touchable
         testID="card"
-        onPress={() => router.navigate(getStepPath(biodata.id, 'form'))}
+        onPress={() => router.navigate(getEditorPath(biodata.id, 'form'))}
         style={styles.card}
       >
         <StoredImage uri={getActivePhotoUri(biodata.photo)} style={styles.thumbnail} />

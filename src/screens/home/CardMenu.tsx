@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { Biodata } from '../../biodata/model';
 import { getDisplayTitle } from '../../biodata/titles';
+import { listDevanagariTexts } from '../../biodata/typedTexts';
 import { COMMON } from '../../i18n/messages/common';
 import { HOME } from '../../i18n/messages/home';
 import { deleteBiodata, duplicateBiodata } from '../../store/library';
@@ -11,7 +12,7 @@ import { CopyIcon, LanguagesIcon, PencilIcon, ShareIcon, TrashIcon } from '../..
 import { ListItem } from '../../ui/ListItem';
 import { useTranslate } from '../../ui/translation';
 import { useAppDispatch } from '../shared/appContext';
-import { getEnglishCopyPath, getPreviewPath } from '../shared/paths';
+import { getEditorPath, getEnglishCopyPath } from '../shared/paths';
 import { useTaskRunner } from '../shared/useTaskRunner';
 import { RenamePanel } from './RenamePanel';
 
@@ -21,6 +22,7 @@ export function CardMenu({ biodata, onClose }: { biodata: Biodata; onClose(): vo
   const { runTask } = useTaskRunner();
   const [view, setView] = useState<'menu' | 'rename' | 'delete'>('menu');
   const title = getDisplayTitle(biodata) || translate(HOME.untitled);
+  const isAlreadyEnglish = biodata.language === 'en' && listDevanagariTexts(biodata).length === 0;
 
   function duplicateCard(): void {
     onClose();
@@ -44,14 +46,16 @@ export function CardMenu({ biodata, onClose }: { biodata: Biodata; onClose(): vo
             testID="card-preview"
             icon={ShareIcon}
             label={translate(HOME.previewAndShare)}
-            onPress={() => router.navigate(getPreviewPath(biodata.id))}
+            onPress={() => router.navigate(getEditorPath(biodata.id, 'preview'))}
           />
-          <ListItem
-            testID="card-english"
-            icon={LanguagesIcon}
-            label={translate(COMMON.englishCopy)}
-            onPress={() => router.navigate(getEnglishCopyPath(biodata.id))}
-          />
+          {!isAlreadyEnglish && (
+            <ListItem
+              testID="card-english"
+              icon={LanguagesIcon}
+              label={translate(COMMON.englishCopy)}
+              onPress={() => router.navigate(getEnglishCopyPath(biodata.id))}
+            />
+          )}
           <ListItem
             testID="card-duplicate"
             icon={CopyIcon}

@@ -18,7 +18,7 @@ import { BackupSuggestion } from '../backup/BackupSuggestion';
 import { useAppDispatch, useAppSelector } from '../shared/appContext';
 import { AppMark } from '../shared/AppMark';
 import { LanguageChips } from '../shared/LanguageChips';
-import { getStepPath } from '../shared/paths';
+import { getEditorPath } from '../shared/paths';
 import { useTaskRunner } from '../shared/useTaskRunner';
 import { BiodataCard } from './BiodataCard';
 import { CardMenu } from './CardMenu';
@@ -37,7 +37,7 @@ function HomeContent(): ReactElement {
   const menuBiodata = biodatas.find(({ id }) => id === menuBiodataId);
 
   async function openNewBiodata(): Promise<void> {
-    router.push(getStepPath(dispatch(startBiodata()), 'form'));
+    router.push(getEditorPath(dispatch(startBiodata()), 'form'));
   }
 
   return (

@@ -18,6 +18,7 @@ export function PickerInput({
   problemCode,
   inputRef,
   onChange,
+  onSubmit,
 }: FieldInputProps): ReactElement {
   const translate = useTranslate();
   const colors = useColors();
@@ -58,6 +59,7 @@ export function PickerInput({
             multiline={detail.includes('\n')}
             isInvalid={problemCode !== null}
             onChangeText={(text) => onChange({ value, detail: text })}
+            onNext={onSubmit}
           />
         </>
       )}

@@ -12,4 +12,6 @@ export interface FieldInputProps {
   /** Attached to the field's first text input, if it has one. */
   inputRef?: Ref<TextInput>;
   onChange(content: FieldContent): void;
+  /** Called by the keyboard's Next key in the field's last input. */
+  onSubmit?(): void;
 }

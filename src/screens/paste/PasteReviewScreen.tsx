@@ -15,7 +15,7 @@ import { GUTTER } from '../../ui/theme';
 import { useTranslate } from '../../ui/translation';
 import { FieldInput } from '../inputs/FieldInput';
 import { useAppDispatch, useAppSelector } from '../shared/appContext';
-import { getStepPath, openFromHome } from '../shared/paths';
+import { getEditorPath, openFromHome } from '../shared/paths';
 import { useTaskRunner } from '../shared/useTaskRunner';
 import { LEFTOVER_FIELD_ID } from './toPastedBiodata';
 
@@ -63,7 +63,7 @@ export function PasteReviewScreen(): ReactElement | null {
 
   const storeBiodata = async (): Promise<void> => {
     const id = await dispatch(addBiodata(biodata));
-    openFromHome(getStepPath(id, 'form'));
+    openFromHome(getEditorPath(id, 'form'));
     dispatch(pasteTextChanged(''));
   };
 

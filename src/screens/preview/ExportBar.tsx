@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMMON } from '../../i18n/messages/common';
 import { PREVIEW } from '../../i18n/messages/preview';
@@ -6,33 +6,24 @@ import { Button } from '../../ui/Button';
 import { PrinterIcon, ShareIcon } from '../../ui/icons';
 import { BottomBar } from '../../ui/Screen';
 import { useTranslate } from '../../ui/translation';
-import type { Step } from '../shared/paths';
 import { ProblemsDialog } from '../shared/ProblemsDialog';
 import { useValidation } from '../shared/useValidation';
 import { SaveButton } from './SaveButton';
 import { ShareDialog } from './ShareDialog';
-import type { Exporter } from './useExporter';
+import { useExporter } from './useExporter';
 import { WordDialog } from './WordDialog';
 
-export type ExportDialog = 'word' | 'share' | null;
-
 interface Props {
-  exporter: Exporter;
-  pageCount: number | undefined;
-  openDialog: ExportDialog;
-  onOpenDialog(dialog: ExportDialog): void;
-  onOpenStep(step: Step): void;
+  /** Whether the Share dialog is open. The page and the files then leave out what it omits. */
+  isSharing: boolean;
+  onSharingChange(isSharing: boolean): void;
 }
 
-export function ExportBar({
-  exporter,
-  pageCount,
-  openDialog,
-  onOpenDialog,
-  onOpenStep,
-}: Props): ReactElement {
+export function ExportBar({ isSharing, onSharingChange }: Props): ReactElement {
   const translate = useTranslate();
   const { problems, checkBiodata, clearProblems } = useValidation();
+  const [isWordDialogOpen, setIsWordDialogOpen] = useState(false);
+  const exporter = useExporter(isSharing);
   const { runningTask } = exporter;
 
   function requireValid(action: () => void): () => void {
@@ -40,8 +31,6 @@ export function ExportBar({
       if (checkBiodata()) action();
     };
   }
-
-  const closeDialog = (): void => onOpenDialog(null);
 
   return (
     <>
@@ -66,7 +55,7 @@ export function ExportBar({
             label={PREVIEW.saveWord}
             hint={PREVIEW.saveWordHint}
             isBusy={runningTask === 'save.docx' || runningTask === 'save.doc'}
-            onPress={requireValid(() => onOpenDialog('word'))}
+            onPress={requireValid(() => setIsWordDialogOpen(true))}
           />
         </View>
         <View style={styles.row}>
@@ -83,18 +72,16 @@ export function ExportBar({
             testID="share"
             icon={ShareIcon}
             label={translate(COMMON.share)}
-            onPress={requireValid(() => onOpenDialog('share'))}
+            onPress={requireValid(() => onSharingChange(true))}
             style={styles.share}
           />
         </View>
       </BottomBar>
-      {problems.length > 0 && (
-        <ProblemsDialog problems={problems} onOpenStep={onOpenStep} onClose={clearProblems} />
+      {problems.length > 0 && <ProblemsDialog problems={problems} onClose={clearProblems} />}
+      {isWordDialogOpen && (
+        <WordDialog onSelect={exporter.saveAs} onClose={() => setIsWordDialogOpen(false)} />
       )}
-      {openDialog === 'word' && <WordDialog onSelect={exporter.saveAs} onClose={closeDialog} />}
-      {openDialog === 'share' && (
-        <ShareDialog exporter={exporter} pageCount={pageCount} onClose={closeDialog} />
-      )}
+      {isSharing && <ShareDialog exporter={exporter} onClose={() => onSharingChange(false)} />}
     </>
   );
 }

@@ -1,40 +1,39 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PREVIEW } from '../../i18n/messages/preview';
-import type { Sheet } from '../../sheet/sheet';
 import { Button } from '../../ui/Button';
 import { IconAction } from '../../ui/IconAction';
 import { FileTextIcon, ListChecksIcon, ZoomInIcon, ZoomOutIcon } from '../../ui/icons';
 import { useTranslate } from '../../ui/translation';
+import { useEditor } from '../editor/editorContext';
 import { useHost } from '../shared/appContext';
+import { useIsWide } from '../shared/useIsWide';
+import { useOpenTab } from '../shared/useOpenTab';
 
 const ZOOM_STEP = 1.5;
 
-interface Props {
-  sheet: Sheet;
-  isPageHidden: boolean;
-  /** Switches between the page and the proofreading list. Absent where both are shown. */
-  onToggle?(): void;
-}
-
-export function PageToolbar({ sheet, isPageHidden, onToggle }: Props): ReactElement {
+export function PageToolbar(): ReactElement {
   const translate = useTranslate();
   const { monitor } = useHost();
+  const { tab, sheet } = useEditor();
+  const openTab = useOpenTab();
+  const isWide = useIsWide();
+  const isProofreading = tab === 'proofread' && !isWide;
   const zoomBy = (factor: number): Promise<void> => sheet.zoomBy(factor).catch(monitor.reportError);
   return (
     <View style={styles.toolbar}>
       <View style={styles.toggle}>
-        {onToggle && (
+        {!isWide && (
           <Button
             testID="proofread"
             mode="text"
-            icon={isPageHidden ? FileTextIcon : ListChecksIcon}
-            label={translate(isPageHidden ? PREVIEW.showPage : PREVIEW.proofread)}
-            onPress={onToggle}
+            icon={isProofreading ? FileTextIcon : ListChecksIcon}
+            label={translate(isProofreading ? PREVIEW.showPage : PREVIEW.proofread)}
+            onPress={() => openTab(isProofreading ? 'preview' : 'proofread')}
           />
         )}
       </View>
-      {!isPageHidden && (
+      {!isProofreading && (
         <>
           <IconAction
             testID="zoom-out"

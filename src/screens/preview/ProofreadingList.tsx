@@ -1,6 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BiodataDocument, DocumentRow } from '../../biodata/document';
+import type { DocumentRow } from '../../biodata/document';
 import { validateBiodata } from '../../biodata/validation';
 import { COMMON } from '../../i18n/messages/common';
 import { PREVIEW } from '../../i18n/messages/preview';
@@ -11,29 +12,31 @@ import { Heading, Text } from '../../ui/Text';
 import { GUTTER, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useTranslate } from '../../ui/translation';
+import { useEditor } from '../editor/editorContext';
 import { useAppDispatch } from '../shared/appContext';
 import { useBiodata } from '../shared/BiodataScope';
-import type { Step } from '../shared/paths';
-import { ProblemList } from '../shared/ProblemsDialog';
+import { ProblemList } from '../shared/ProblemList';
 import { getToday } from '../shared/today';
+import { useOpenTab } from '../shared/useOpenTab';
 
-interface Props {
-  biodataDocument: BiodataDocument;
-  onOpenStep(step: Step): void;
+function CurrentProblems(): ReactElement {
+  const biodata = useBiodata((current) => current);
+  return <ProblemList problems={validateBiodata(biodata, getToday())} />;
 }
 
 /** The printed rows in large text. A press opens the row's field. */
-export function ProofreadingList({ biodataDocument, onOpenStep }: Props): ReactElement {
+export function ProofreadingList(): ReactElement {
   const translate = useTranslate();
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const biodata = useBiodata((current) => current);
-  const nameFieldId = biodata.fields.find(({ key }) => key === 'name')?.id;
-  const { language, name, sections } = biodataDocument;
+  const openTab = useOpenTab();
+  const isFocused = useIsFocused();
+  const nameFieldId = useBiodata(({ fields }) => fields.find(({ key }) => key === 'name')?.id);
+  const { language, name, sections } = useEditor().biodataDocument;
 
   function openField(fieldId: string): void {
     dispatch(fieldFocusRequested(fieldId));
-    onOpenStep('form');
+    openTab('form');
   }
 
   function renderRow({ fieldId, label, value }: DocumentRow): ReactElement {
@@ -62,7 +65,7 @@ export function ProofreadingList({ biodataDocument, onOpenStep }: Props): ReactE
       <Block>
         <Text variant="hint">{translate(PREVIEW.proofreadHint)}</Text>
       </Block>
-      <ProblemList problems={validateBiodata(biodata, getToday())} onOpenStep={onOpenStep} />
+      {isFocused && <CurrentProblems />}
       {nameFieldId !== undefined &&
         renderRow({ fieldId: nameFieldId, label: FIELD_LABELS.name[language], value: name })}
       {sections.map(({ id, heading, rows }) => (

@@ -24,16 +24,16 @@ import { useOmissions } from './useOmissions';
 
 interface Props {
   exporter: Exporter;
-  /** JPGs are offered once this is known, so that a second page is never left out unnoticed. */
-  pageCount: number | undefined;
   onClose(): void;
 }
 
-export function ShareDialog({ exporter, pageCount = 0, onClose }: Props): ReactElement {
+export function ShareDialog({ exporter, onClose }: Props): ReactElement {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
   const biodataId = useBiodataId();
   const omissions = useOmissions();
+  // JPGs are offered once this is known, so that a second page is never left out unnoticed.
+  const { pageCount = 0 } = exporter;
 
   function renderOmission(omission: Omission): ReactElement {
     const isChecked = omissions.includes(omission);

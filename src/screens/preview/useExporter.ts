@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import type { BiodataDocument } from '../../biodata/document';
+import { useCallback, useEffect } from 'react';
 import { createFiles, type FileFormat } from '../../export/createFiles';
 import { buildBaseName } from '../../export/fileName';
 import { toPlainText } from '../../export/plainText';
@@ -8,13 +7,17 @@ import { SHARE } from '../../i18n/messages/preview';
 import { suggestBackupOnce } from '../../store/settings';
 import { showToast } from '../../ui/toast';
 import { useTranslate } from '../../ui/translation';
+import { useEditor, useInputLoader } from '../editor/editorContext';
 import { useAppDispatch, useHost } from '../shared/appContext';
+import { useAsyncValue } from '../shared/useAsyncValue';
 import { useFileDelivery } from '../shared/useFileDelivery';
-import type { PageView } from '../shared/usePageView';
 import { useTaskRunner } from '../shared/useTaskRunner';
+import { useOmissions } from './useOmissions';
 
 /** One export runs at a time, and none rejects. */
 export interface Exporter {
+  /** Undefined until the pages are fitted. */
+  pageCount: number | undefined;
   /** `save.<format>`, `share.<format>` or `print`. */
   runningTask: string | null;
   saveAs(format: FileFormat): Promise<void>;
@@ -24,21 +27,21 @@ export interface Exporter {
   printPages(): Promise<void>;
 }
 
-export function useExporter(
-  biodataDocument: BiodataDocument,
-  { sheet, loadInput, pageCount }: PageView,
-  hasOmissions: boolean,
-): Exporter {
+export function useExporter(isSharing: boolean): Exporter {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
   const { device, files, printer } = useHost();
   const { saveFiles, shareFile } = useFileDelivery();
   const { runningTask, runTask } = useTaskRunner();
+  const { sheet, biodataDocument } = useEditor();
+  const loadInput = useInputLoader();
+  const hasOmissions = useOmissions().length > 0 && isSharing;
+  const fit = useAsyncValue(useCallback(async () => sheet.fitPages(await loadInput()), [loadInput, sheet]));
 
-  const isPageShown = pageCount !== undefined;
+  const isFitted = fit.value !== undefined;
   useEffect(() => {
-    if (isPageShown) void printer.preparePdf?.();
-  }, [isPageShown, printer]);
+    if (isFitted) void printer.preparePdf?.();
+  }, [isFitted, printer]);
 
   async function renderFiles(format: FileFormat): Promise<OutputFile[]> {
     const baseName = buildBaseName(biodataDocument.name, biodataDocument.language, { hasOmissions });
@@ -53,6 +56,7 @@ export function useExporter(
   }
 
   return {
+    pageCount: fit.value?.pageCount,
     runningTask,
     saveAs: (format) => runExport(`save.${format}`, async () => saveFiles(await renderFiles(format))),
     shareAs: (format, pageIndex = 0) =>

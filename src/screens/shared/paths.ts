@@ -3,12 +3,16 @@ import { router } from 'expo-router';
 export const STEPS = ['form', 'photo', 'header', 'design'] as const;
 export type Step = (typeof STEPS)[number];
 
-export function getStepPath(biodataId: string, step: Step): string {
-  return `/edit/${biodataId}/${step}`;
+/** The screens of one biodata. They are tabs of one layout, so that they share one sheet page. */
+export const EDITOR_TABS = [...STEPS, 'preview', 'proofread'] as const;
+export type EditorTab = (typeof EDITOR_TABS)[number];
+
+export function isStep(tab: EditorTab): tab is Step {
+  return STEPS.some((step) => step === tab);
 }
 
-export function getPreviewPath(biodataId: string): string {
-  return `/preview/${biodataId}`;
+export function getEditorPath(biodataId: string, tab: EditorTab): string {
+  return `/edit/${biodataId}/${tab}`;
 }
 
 export function getEnglishCopyPath(biodataId: string): string {

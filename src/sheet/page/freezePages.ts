@@ -3,8 +3,8 @@ import { SHEET_CSS } from '../markup';
 import type { FrozenPages } from '../protocol';
 import { getImageUri, listDrawings } from './deferredDrawings';
 import { toPrintSvgUri } from './drawing/printSvg';
+import type { FittedPages } from './fittedPages';
 import { encodePrintPictures } from './printPictures';
-import type { FittedPages } from './stage';
 
 /** Returns the `data:` URI to print for each image of `pages`, by its original URI. */
 function createPrintUris(pages: HTMLElement[]): Map<string, string> {

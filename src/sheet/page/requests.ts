@@ -1,10 +1,11 @@
 import type { MethodName, MethodParams, MethodResult, PageReply, PageRequest } from '../protocol';
 import { listMissingAssetIds, storeAssets } from './assets';
 import { exportScene } from './exportScene';
+import { getFittedPages } from './fittedPages';
 import { freezePages } from './freezePages';
 import { renderJpeg } from './renderJpeg';
-import { getFittedPages } from './stage';
-import { showPages, zoomBy } from './viewer';
+import { renderThumbnail } from './renderThumbnail';
+import { clearPages, showPages, zoomBy } from './viewer';
 
 const METHODS: { [Name in MethodName]: (params: MethodParams<Name>) => Promise<MethodResult<Name>> } = {
   async showPages({ input }) {
@@ -12,14 +13,16 @@ const METHODS: { [Name in MethodName]: (params: MethodParams<Name>) => Promise<M
     showPages(pages, input.content);
     return fit;
   },
+  async clearPages() {
+    clearPages();
+    return null;
+  },
   async zoomBy({ factor }) {
     zoomBy(factor);
     return null;
   },
-  async renderThumbnail({ input, widthPx }) {
-    const { pages } = await getFittedPages(input, { firstPageOnly: true, sizeTolerancePt: 1 });
-    return renderJpeg(pages[0], widthPx);
-  },
+  fitPages: async ({ input }) => (await getFittedPages(input)).fit,
+  renderThumbnail: ({ input, widthPx }) => renderThumbnail(input, widthPx),
   renderJpegs: async ({ input }) => (await getFittedPages(input)).pages.map((page) => renderJpeg(page)),
   freezePages: async ({ input }) => freezePages(await getFittedPages(input)),
   readScene: async ({ input }) => exportScene((await getFittedPages(input)).pages),

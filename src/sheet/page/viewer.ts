@@ -88,5 +88,12 @@ export function showPages(pages: HTMLElement[], content: DocumentInfo): void {
   applyScale();
 }
 
+export function clearPages(): void {
+  zoom = 1;
+  raster = null;
+  replacePages([]);
+  applyScale();
+}
+
 window.addEventListener('resize', applyScale);
 watchPinch(viewer, zoomBy);

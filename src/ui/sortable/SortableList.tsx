@@ -1,27 +1,21 @@
-// Built on React Native's responder system. react-native-sortables needs 1.3 MB of JavaScript with its
-// dependencies, and runs a callback on every frame even while nothing is dragged.
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DragGesturesContext, type DragGestures } from './DragHandle';
-import { useScroller } from './DragScrollView';
-import { findDropIndex, limitDistance } from './dropIndex';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { DragGesturesContext } from './DragHandle';
+import { ESTIMATED_ROW_HEIGHT, SortableRow } from './SortableRow';
+import { useDrag, type Drag } from './useDrag';
+import { useRenderedRange } from './useRenderedRange';
 
-const FRAME_INTERVAL_MS = 16;
+/** Later rows are rendered only near the viewport. */
+const ALWAYS_RENDERED_ROW_COUNT = 12;
 
 interface Props {
   ids: readonly string[];
-  /** The row should be memoized, because the list renders on each frame of a drag. */
+  /** A row to render even if it is far from the viewport. */
+  pinnedId: string | null;
+  /** Must be memoized. */
   renderRow(id: string): ReactElement;
   /** Must be memoized. */
   onMove(id: string, toIndex: number): void;
-}
-
-interface Drag {
-  id: string;
-  distance: number;
-  height: number;
-  fromIndex: number;
-  toIndex: number;
 }
 
 /** The dragged row follows the finger, and the rows that it has passed make way for it. */
@@ -32,85 +26,37 @@ function getTranslation(index: number, { distance, height, fromIndex, toIndex }:
 }
 
 /** Rows of any height that are reordered by their `DragHandle`s, inside a `DragScrollView`. */
-export function SortableList({ ids, renderRow, onMove }: Props): ReactElement {
-  const scroller = useScroller();
+export function SortableList({ ids, pinnedId, renderRow, onMove }: Props): ReactElement {
+  const listRef = useRef<View>(null);
   const heightsById = useRef(new Map<string, number>());
-  const touch = useRef({ id: '', pageY: 0, startContentY: 0 });
-  const [drag, setDrag] = useState<Drag | null>(null);
-  const isDragging = drag !== null;
+  const setHeight = useCallback((id: string, height: number) => heightsById.current.set(id, height), []);
+  const getHeights = useCallback(
+    () => ids.map((id) => heightsById.current.get(id) ?? ESTIMATED_ROW_HEIGHT),
+    [ids],
+  );
+  const { drag, gestures } = useDrag(ids, getHeights, onMove);
+  const { start, end } = useRenderedRange(listRef, getHeights, ids.length > ALWAYS_RENDERED_ROW_COUNT);
 
-  const gestures = useMemo<DragGestures>(() => {
-    function measureDrag(): Drag {
-      const { id, pageY, startContentY } = touch.current;
-      const heights = ids.map((rowId) => heightsById.current.get(rowId) ?? 0);
-      const fromIndex = ids.indexOf(id);
-      const distance = limitDistance(heights, fromIndex, pageY + scroller.getOffset() - startContentY);
-      return {
-        id,
-        distance,
-        height: heights[fromIndex] ?? 0,
-        fromIndex,
-        toIndex: findDropIndex(heights, fromIndex, distance),
-      };
-    }
-    return {
-      startDrag(id, pageY) {
-        touch.current = { id, pageY, startContentY: pageY + scroller.getOffset() };
-        setDrag(measureDrag());
-      },
-      moveDrag(pageY) {
-        touch.current.pageY = pageY;
-        const movedDrag = measureDrag();
-        setDrag((previous) => previous && movedDrag);
-      },
-      endDrag(outcome) {
-        const { id, toIndex } = measureDrag();
-        setDrag(null);
-        if (outcome === 'dropped') onMove(id, toIndex);
-      },
-    };
-  }, [ids, onMove, scroller]);
-
-  useEffect(() => {
-    if (!isDragging) return;
-    scroller.setDragging(true);
-    const timer = setInterval(() => {
-      scroller.scrollAtEdge(touch.current.pageY);
-      gestures.moveDrag(touch.current.pageY);
-    }, FRAME_INTERVAL_MS);
-    return () => {
-      clearInterval(timer);
-      scroller.setDragging(false);
-    };
-  }, [gestures, isDragging, scroller]);
+  function isRendered(id: string, index: number): boolean {
+    const isNearViewport = index >= start && index < end;
+    return index < ALWAYS_RENDERED_ROW_COUNT || isNearViewport || id === pinnedId || id === drag?.id;
+  }
 
   return (
     <DragGesturesContext value={gestures}>
-      <View role="list">
+      <View ref={listRef} role="list" collapsable={false}>
         {ids.map((id, index) => (
-          <View
+          <SortableRow
             key={id}
-            role="listitem"
-            // Unflattening the view in mid-drag would remount it natively and cancel the touch.
-            collapsable={false}
-            onLayout={({ nativeEvent }) => heightsById.current.set(id, nativeEvent.layout.height)}
-            style={
-              drag && [
-                { transform: [{ translateY: getTranslation(index, drag) }] },
-                id === drag.id ? styles.dragged : styles.passed,
-              ]
-            }
-          >
-            {renderRow(id)}
-          </View>
+            id={id}
+            isRendered={isRendered(id, index)}
+            isDragged={id === drag?.id}
+            translateY={drag && getTranslation(index, drag)}
+            renderRow={renderRow}
+            onHeightChange={setHeight}
+          />
         ))}
       </View>
     </DragGesturesContext>
   );
 }
-
-const styles = StyleSheet.create({
-  dragged: { boxShadow: '0 2px 12px rgba(0, 0, 0, 0.4)' },
-  // The other rows fade, because raising the dragged one with `zIndex` would remount it natively.
-  passed: { opacity: 0.3 },
-});

@@ -1,13 +1,21 @@
 import type { Design } from '../../../designs/design';
 import type { FitResult, SheetContent } from '../../content';
 import { getImageSource, type ImageKey } from '../../markup';
+import { getElement, listElements } from './elements';
 import { fitMultiplePages, fitSinglePage } from './pagination';
 
 export interface LayoutOptions {
   /** Later pages are neither kept nor counted. */
   firstPageOnly?: boolean;
+  /** The pages are transparent and have no frame. */
+  contentOnly?: boolean;
   /** Saves layouts by accepting a single page whose body size is up to about this much below the largest. */
   sizeTolerancePt?: number;
+}
+
+function removeBackground(page: HTMLElement): void {
+  page.style.background = 'none';
+  getElement(page, '.frame').remove();
 }
 
 function assignImageSources(container: HTMLElement, content: SheetContent, design: Design): void {
@@ -24,13 +32,14 @@ export function layOutPages(
   container: HTMLElement,
   content: SheetContent,
   design: Design,
-  { firstPageOnly = false, sizeTolerancePt = 0 }: LayoutOptions = {},
+  { firstPageOnly = false, contentOnly = false, sizeTolerancePt = 0 }: LayoutOptions = {},
 ): FitResult {
   const request = { container, content, design };
   const bodySizePt =
     fitSinglePage(request, sizeTolerancePt) ?? fitMultiplePages(request, firstPageOnly ? 1 : Infinity);
 
   for (const page of container.children) page.classList.add('is-justified');
+  if (contentOnly) listElements(container, '.page').forEach(removeBackground);
   assignImageSources(container, content, design);
   return { pageCount: container.childElementCount, bodySizePt };
 }

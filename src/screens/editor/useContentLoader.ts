@@ -4,7 +4,7 @@ import { useCallback, useMemo } from 'react';
 import { exceedsPreviewLimit, type BiodataDocument } from '../../biodata/document';
 import { loadPictures, toSheetContent, type PictureReferences } from '../../export/sheetContent';
 import type { SheetContent } from '../../sheet/content';
-import { useHost } from './appContext';
+import { useHost } from '../shared/appContext';
 
 /** Returns a function that resolves to `biodataDocument` with its pictures, which are read once. */
 export function useContentLoader(biodataDocument: BiodataDocument): () => Promise<SheetContent> {

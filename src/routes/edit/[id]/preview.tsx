@@ -1,0 +1,3 @@
+import { createLazyRoute } from '../../../screens/app/createLazyRoute';
+
+export default createLazyRoute(async () => (await import('../../../screens/biodataScreens')).PreviewScene);

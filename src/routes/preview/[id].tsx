@@ -1,3 +1,0 @@
-import { createLazyRoute } from '../../screens/app/createLazyRoute';
-
-export default createLazyRoute(async () => (await import('../../screens/biodataScreens')).PreviewScreen);

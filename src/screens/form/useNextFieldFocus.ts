@@ -1,0 +1,19 @@
+import { Keyboard } from 'react-native';
+import { SECTIONS } from '../../biodata/model';
+import { nextFieldRequested } from '../../store/formSlice';
+import { useAppDispatch } from '../shared/appContext';
+import { useBiodataGetter } from '../shared/BiodataScope';
+
+/** Returns a function that moves from `fieldId` to the next field that is not hidden, in any section. */
+export function useNextFieldFocus(fieldId: string): () => void {
+  const dispatch = useAppDispatch();
+  const getBiodata = useBiodataGetter();
+  return () => {
+    const { fields } = getBiodata();
+    const orderedFields = SECTIONS.flatMap((section) => fields.filter((field) => field.section === section));
+    const laterFields = orderedFields.slice(orderedFields.findIndex(({ id }) => id === fieldId) + 1);
+    const nextField = laterFields.find(({ hidden }) => !hidden);
+    if (nextField) dispatch(nextFieldRequested(nextField.id));
+    else Keyboard.dismiss();
+  };
+}
