@@ -1,10 +1,10 @@
-import { parsePhoneList } from '../biodata/phone';
 import { trimCharacters } from '../biodata/text';
 import { isSendersMessage } from './continuation';
 import type { Entry } from './entry';
 import { hasTopic, isAboutRelative, isKnownLabel, type Label } from './labels';
 import { buildPhraseSet, foldText, foldWords, splitWords } from './phrases';
 import { BIRTH_TOPICS, isFieldKey, WORK_TOPICS } from './topics';
+import { isPhoneLine } from './values/phones';
 import { HONORIFICS } from './vocabulary/prose';
 import type { Topic } from './vocabulary/topics';
 
@@ -40,7 +40,7 @@ function resolveTopic(topic: Topic, label: Label, previous: Label | null): Topic
 function resolveEntry(entry: Entry, previous: Label | null, hasAddress: boolean): Entry {
   const { label } = entry;
   const value = entry.values.join('\n');
-  if ((!label || label.person === 'candidate') && parsePhoneList(value)) return withTopic(entry, 'phone');
+  if ((!label || label.person === 'candidate') && isPhoneLine(value)) return withTopic(entry, 'phone');
   if (!label) return EMAIL.test(value) ? withTopic(entry, 'email') : entry;
   if (hasTopic(label, 'complexion') && HOROSCOPE_CLASSES.has(foldText(value)))
     return withTopic(entry, 'horoscope');

@@ -5,7 +5,7 @@ import {
   findNearestMeaning,
   foldText,
   foldWords,
-  WORD,
+  removeWords,
   type PhraseIndex,
 } from './phrases';
 import { PEOPLE, PERSON_DETAIL_WORDS, POSSESSIVES, type Person } from './vocabulary/people';
@@ -86,9 +86,11 @@ function matchSingle(text: string, lookup: Lookup): Meaning | null {
   for (let index = 1; index < words.length; index++) {
     const head = words.slice(0, index).join('');
     const tail = words.slice(index).join('');
+    // Without "of", a word before a person is more often a name than a misspelt topic: "संबोधी वधू".
+    const reversedLookup = TRAILING_OF.test(head) ? lookup : findExactMeaning;
     const meaning =
       matchPersonAndTopic(head, tail, lookup) ??
-      matchPersonAndTopic(tail, head.replace(TRAILING_OF, ''), lookup);
+      matchPersonAndTopic(tail, head.replace(TRAILING_OF, ''), reversedLookup);
     if (meaning) return meaning;
   }
   return null;
@@ -131,7 +133,7 @@ export function matchLabel(text: string): Label | null {
 
 /** Like `matchLabel`, but allows neutral words such as "current", wrong letters and a missing space. */
 export function matchApproximateLabel(text: string): Label | null {
-  const essentialText = text.replace(WORD, (word) => (NEUTRAL_WORD_SET.has(foldText(word)) ? '' : word));
+  const essentialText = removeWords(text, NEUTRAL_WORD_SET);
   const variants = [...new Set([text, essentialText])];
   for (const lookup of [findExactMeaning, findNearestMeaning]) {
     const label = variants.map((variant) => matchWith(variant, lookup)).find((match) => match !== null);

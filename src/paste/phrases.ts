@@ -19,6 +19,7 @@ const MIN_LENGTH_FOR_TWO_TYPOS = 9;
 
 /** Maps folded phrases to their meanings. */
 export type PhraseIndex<Meaning> = ReadonlyMap<string, Meaning>;
+type FoldedWords = Pick<ReadonlySet<string>, 'has'>;
 
 export function splitWords(text: string): string[] {
   return text.match(WORD) ?? [];
@@ -101,6 +102,10 @@ export function findNearestMeaning<Meaning>(
   return meanings.size === 1 ? [...meanings][0] : undefined;
 }
 
-export function containsWord(text: string, words: Pick<ReadonlySet<string>, 'has'>): boolean {
+export function containsWord(text: string, words: FoldedWords): boolean {
   return foldWords(text).some((word) => words.has(word));
+}
+
+export function removeWords(text: string, words: FoldedWords): string {
+  return text.replace(WORD, (word) => (words.has(foldWord(word)) ? '' : word));
 }

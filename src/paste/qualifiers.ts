@@ -11,7 +11,10 @@ const PROPERTY_KIND_SET = buildPhraseSet(PROPERTY_KINDS);
 
 /** Whether the bracketed end of `label` only translates it or names a format. */
 function isRedundant(bracketed: string, label: Label): boolean {
-  return FORMAT_HINT_SET.has(foldText(bracketed)) || hasTopic(matchLabel(bracketed), ...label.topics);
+  return (
+    FORMAT_HINT_SET.has(foldText(bracketed)) ||
+    hasTopic(matchLabel(bracketed), ...label.topics, 'date', 'time', 'place')
+  );
 }
 
 function findQualifier(label: Label): string {

@@ -1,6 +1,7 @@
 import { MAX_LABEL_LENGTH } from '../biodata/limits';
 import { startsWithHeaderPhrase } from './header';
-import { hasTopic, type Label } from './labels';
+import { findPerson, hasTopic, type Label } from './labels';
+import { foldText } from './phrases';
 import { hasDigit } from './punctuation';
 import type { Separator, Token } from './tokens';
 
@@ -71,7 +72,8 @@ export function createUnknownLabel(text: string): Label | null {
     : null;
 }
 
-/** "आयु 30" is an age, but "आयु. कमला" is an honorific and a name. */
+/** "आयु 30" is an age, but "आयु. कमला" is an honorific and a name, and "मुलगा पुण्यात आहे" is a sentence. */
 export function canOmitSeparator({ label, hasNumericValue }: LabelMatch): boolean {
+  if (findPerson(foldText(label.text)) === 'candidate') return hasNumericValue;
   return !hasTopic(label, 'age', 'birth', 'date') || hasNumericValue;
 }

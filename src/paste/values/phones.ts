@@ -1,9 +1,10 @@
 import { MAX_LABEL_LENGTH } from '../../biodata/limits';
-import { parsePhone } from '../../biodata/phone';
+import { parsePhone, parsePhoneList } from '../../biodata/phone';
 import { toLatinDigits } from '../../i18n/digits';
 import { findPerson, hasTopic, matchLabel } from '../labels';
 import { foldWords } from '../phrases';
 import { hasContent, hasDigit } from '../punctuation';
+import { removeBracketed } from './reading';
 
 const DIGIT_RUN = /\+?\d(?:[ ().–-]{0,3}\+?\d)*/g;
 const SERIAL_NUMBER = /(^|\s)\(?[1-4](?:\)|\. )/g;
@@ -30,6 +31,11 @@ function splitNumbers(run: string): string[] {
 
 function mentionsRelative(text: string): boolean {
   return foldWords(text).some((word) => (findPerson(word) ?? 'candidate') !== 'candidate');
+}
+
+/** Whether `text` holds only numbers and whose they are, as in "90000 00101 (Father)". */
+export function isPhoneLine(text: string): boolean {
+  return parsePhoneList(text) !== null || parsePhoneList(removeBracketed(text)) !== null;
 }
 
 /** Returns the valid numbers in `text`, those marked as a relative's last, and whether it says anything else. */

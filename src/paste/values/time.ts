@@ -1,8 +1,9 @@
 import { trimCharacters } from '../../biodata/text';
 import { toIsoTime, type IsoTime } from '../../biodata/times';
 import { DAY_PERIOD_NAMES } from '../../i18n/words/calendar';
-import { buildPhraseIndex, buildPhraseSet, foldText, foldWords, WORD } from '../phrases';
+import { buildPhraseIndex, buildPhraseSet, foldWords, removeWords } from '../phrases';
 import { hasContent, hasDigit } from '../punctuation';
+import { OTHER_TOPICS } from '../vocabulary/topics';
 import { CLOCK_WORDS, DAY_PERIOD_SYNONYMS } from '../vocabulary/values';
 import {
   MAX_READING_LENGTH,
@@ -17,6 +18,7 @@ type Period = keyof typeof DAY_PERIOD_SYNONYMS;
 
 const PERIOD_INDEX = buildPhraseIndex<Period>(DAY_PERIOD_NAMES, DAY_PERIOD_SYNONYMS);
 const CLOCK_WORD_SET = buildPhraseSet(CLOCK_WORDS);
+const TIME_LABEL_SET = buildPhraseSet(...Object.values(OTHER_TOPICS.time));
 const CLOCK = /\b(\d{1,2})(?: ?(?:[:.ः,-]|वा\.?|वाज[ूु]न|बजकर|बज के) ?(\d{1,2})(?::\d\d)?)?(?!\d)/;
 
 /** Spoken fractions of an hour, each with its conversion to a clock reading. */
@@ -45,7 +47,7 @@ function applyPeriod(hour: number, minute: number, period: Period): IsoTime | nu
 
 /** Removes words such as "at" and "वाजता", which say nothing once the date or time is read. */
 export function removeClockWords(text: string): string {
-  const remainder = text.replace(WORD, (word) => (CLOCK_WORD_SET.has(foldText(word)) ? '' : word));
+  const remainder = removeWords(text, CLOCK_WORD_SET);
   return hasContent(remainder) ? trimCharacters(remainder.replace(/\( ?\)/g, ''), ' .,-ः\n') : '';
 }
 
@@ -69,8 +71,5 @@ export function readTime(typedText: string): Reading | null {
       : periods.map((period) => applyPeriod(hour, minute, period));
   const [value] = times;
   if (!value || times.some((time) => time !== value)) return null;
-  return {
-    value,
-    remainder: removeClockWords(rest.replace(WORD, (word) => (PERIOD_INDEX.has(foldText(word)) ? '' : word))),
-  };
+  return { value, remainder: removeClockWords(removeWords(removeWords(rest, PERIOD_INDEX), TIME_LABEL_SET)) };
 }

@@ -3,18 +3,18 @@ import type { Localized } from '../../i18n/language';
 /** Whom a label can be about. Marathi stems such as वडिलां take a `POSSESSIVES` ending. */
 export const PEOPLE = {
   candidate: {
-    mr: 'मुला, मुली, वरा, वर, वधू, उमेदवार, उमेदवारा, उपवर, उपवधू, स्वतः',
-    hi: 'लड़के, लड़की, वर, वधू, कन्या, प्रत्याशी, उम्मीदवार, युवक, युवती, स्वयं',
-    en: 'candidate, boy, girl, bride, groom, self, mula, muli, ladke, ladki',
+    mr: 'मुलगा, मुलगी, मुला, मुली, वरा, वर, वधू, उमेदवार, उमेदवारा, उपवर, उपवधू, स्वतः',
+    hi: 'लड़का, लड़के, लड़की, आवेदक, अभ्यर्थी, वर, वधू, कन्या, प्रत्याशी, उम्मीदवार, युवक, युवती, स्वयं',
+    en: 'candidate, boy, girl, bride, groom, applicant, self, mulga, mulgi, mula, muli, ladka, ladke, ladki',
   },
   father: {
-    mr: 'वडील, वडिलां, पित्या, बाबा',
-    hi: 'पिता [जी|श्री], पापा',
-    en: 'father, dad, papa, baba, vadil, vadila, vadilan, pita [ji]',
+    mr: 'वडील, वडिलां, पित्या, बाबा, पप्पा, वडील|वडिलांचे पालक|पालकां',
+    hi: 'पिता [जी|श्री|अभिभावक|पालक], पापा, फादर',
+    en: 'father [guardian], dad, daddy, papa, baba, vadil, vadila, vadilan, pita [ji]',
   },
   mother: {
     mr: 'आई, मातोश्री, माते',
-    hi: 'माता [जी|श्री], माँ, मम्मी',
+    hi: 'माता [जी|श्री], माँ, मम्मी, मदर',
     en: 'mother, mom, mummy, aai, aie, aayi, mata [ji]',
   },
   siblings: {

@@ -19,7 +19,8 @@ export const HEADING_SYNONYMS: Record<Section, string> = {
   personal: `वैयक्तिक|व्यक्तिगत|निजी|मुलाची|मुलीची|वधूची|वराची|स्वतःची माहिती|तपशील|विवरण|जानकारी|परिचय,
     personal|basic [details|detail|information|info|profile], vaiyaktik mahiti`,
   education: `शिक्षण|शिक्षा|शैक्षणिक व|आणि|और|एवं नोकरी|व्यवसाय|व्यावसायिक [माहिती|विवरण],
-    education|educational [and] career|work|profession|professional|occupation [details]`,
+    education|educational [and] career|work|profession|professional|occupation [details],
+    educational|professional|career information|info`,
   family: `कौटुंबिक|कुटुंबाची|कुटुंब|पारिवारिक|परिवार [माहिती|तपशील|विवरण|जानकारी|परिचय|पार्श्वभूमी|पृष्ठभूमि],
     family [details|detail|information|info|background|profile], kautumbik mahiti`,
   contact: 'संपर्क|संपर्काची माहिती|तपशील|विवरण|जानकारी, contact details|detail|information|info',
@@ -37,7 +38,7 @@ export const CONJUNCTIONS = ['व', 'आणि', 'और', 'एवं', 'तथ�
 
 /** Words that can be dropped from any label without changing its topic or its person. */
 export const NEUTRAL_LABEL_WORDS = `सध्या, सध्याचा, सध्याची, सध्याचे, सद्याचा, हल्लीचा, माझा, माझी, माझे, संपूर्ण, पूर्ण, एकूण,
-  अंदाजे, वैयक्तिक, संपर्कासाठी, तपशील, माहिती, वर्तमान, में, का, की, के, मेरा, मेरी, पूरा, कुल, उच्चतम, विवरण, हेतु,
+  अंदाजे, वैयक्तिक, संपर्कासाठी, अधिक, माहितीसाठी, जानकारी, लिए, for, more, तपशील, माहिती, वर्तमान, में, का, की, के, मेरा, मेरी, पूरा, कुल, उच्चतम, विवरण, हेतु,
   current, currently, present, presently, my, his, her, the, own, personal, primary, full, complete, exact,
   total, approx, details, detail, info, sadhyacha, sadhyachi, vartaman`;
 

@@ -79,7 +79,7 @@ export const OPTION_SPELLINGS: Partial<Record<OptionKey, string>> = {
 export const OPTION_SYNONYMS: Partial<Record<OptionKey, string>> = { widowed: 'विधवा, विधुर' };
 
 /** Labels that name one kind of property. */
-export const PROPERTY_KINDS = 'शेती, खेती, शेतजमीन, जमीन, घर, मकान, land, sheti';
+export const PROPERTY_KINDS = 'शेती, खेती, शेतजमीन, कृषि भूमि, जमीन, घर, मकान, land, sheti';
 
 /** A form's hints in brackets after a label. */
 export const FORMAT_HINTS = 'dd mm yyyy, hh mm, [in] cm|cms|ft|feet [inches], सेमी, फूट [इंच]';

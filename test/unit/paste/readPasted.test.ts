@@ -74,6 +74,28 @@ describe('fields', () => {
     expect(readPasted(`${NAME_ROW}\n${phoneRow}`).leftover).toEqual([phoneRow]);
   });
 
+  test("keeps a parent's number in a contact row with its label", () => {
+    expect(readPasted(`${NAME_ROW}\nवडिलांचा नंबर 9000000101`).fields[1]).toMatchObject({
+      label: 'वडिलांचा नंबर',
+      section: 'contact',
+    });
+  });
+
+  test.each(['मुलगा पुण्यात असतो', 'संबोधी वधू-वर सूचक केंद्र'])('leaves over the opening line %s', (line) => {
+    expect(readPasted(`${line}\n${NAME_ROW}`).leftover).toEqual([line]);
+  });
+
+  test.each(['जन्म दिनांक : २३/१०/१९९४ (वेळ : सायं. ६.४०)', 'जन्मवेळ (Time) : दु. १२.२०'])(
+    'leaves nothing of %s over',
+    (row) => {
+      expect(readPasted(`${NAME_ROW}\n${row}`).leftover).toEqual([]);
+    },
+  );
+
+  test('keeps no leader dot in a label', () => {
+    expect(readPasted('नाव...... प्रज्ञा\nवाहन...... दुचाकी').fields[1]?.label).toBe('वाहन');
+  });
+
   test('puts an unknown label in the section of the row above', () => {
     expect(readPasted('वडील : अशोक\nवाहन : दुचाकी').fields[1]).toMatchObject({
       key: 'custom',
