@@ -48,13 +48,13 @@ export const FIELD_SYNONYMS = {
   expectations: {
     mr: `[जोडीदाराबद्दल|जोडीदाराकडून|जोडीदाराविषयी|जोडीदाराबाबत|जोडीदाराच्या] अपेक्षा, अपेक्षित जोडीदार|वधू|वर|स्थळ,
       वधू|वरा|मुला|मुली|स्थळा बद्दल|कडून|विषयी|बाबत अपेक्षा`,
-    hi: '[जीवनसाथी|वर|वधू] [से] अपेक्षा|अपेक्षाएँ|अपेक्षायें, अपेक्षित जीवनसाथी',
+    hi: '[जीवनसाथी|वर|वधू] [से] अपेक्षा|अपेक्षाएँ|अपेक्षायें, अपेक्षित जीवनसाथी, कैसा|कैसी वर|वधू|जीवनसाथी चाहिए',
     en: '[partner] expectation|expectations|preference|preferences, looking for, desired partner, apeksha',
   },
   hobbies: {
     mr: 'आवड, आवडी [निवडी]',
     hi: 'रुचि, अभिरुचि, शौक, हॉबी',
-    en: 'hobby, interest, interests, chhand, avad, shauk, ruchi',
+    en: 'hobby, interest, interests, likes, chhand, avad, shauk, ruchi',
   },
   diet: { mr: '', hi: 'खानपान, भोजन', en: 'food|eating|diet|dietary habit|habits|preference, ahar' },
   weight: { mr: '', hi: 'वजन, भार, वेट', en: 'wt, vajan' },
@@ -62,7 +62,7 @@ export const FIELD_SYNONYMS = {
     mr: 'शैक्षणिक पात्रता|अर्हता|माहिती, पात्रता, पदवी, उच्च|सर्वोच्च|इतर|व्यावसायिक शिक्षण, एज्युकेशन',
     hi: '[शैक्षणिक|शैक्षिक|व्यावसायिक|तकनीकी|अंतिम] योग्यता|शिक्षा, शैक्षणिक|शैक्षिक विवरण, पढ़ाई, डिग्री, एजुकेशन, क्वालिफिकेशन',
     en: `[highest|educational|education|academic|edu|professional|other] qualification|qualifications|qual, edu, academics,
-      [highest] degree|education, educational|education|academic details|background,
+      [highest|higher] degree|education, studied, studies, educational|education|academic details|background,
       [post] graduation, shaikshanik patrata, shikshan, shiksha, padhai, yogyata`,
   },
   occupation: {
@@ -92,7 +92,7 @@ export const FIELD_SYNONYMS = {
   },
   relatives: {
     mr: `[इतर|जवळचे] नातेवाईक|नातेसंबंध|पाहुणे, नातलग, आप्तेष्ट, सोयरे, सोयरेसंबंध, सगेसोयरे, नातेगोते, गणगोत,
-      नातेसंबंधातील|नात्यातील|नातेवाईकांची|पाहुण्यांची|संबंधित आडनावे`,
+      सोयरेपण, पै पाहुणे, नातेसंबंधातील|नात्यातील|नातेवाईकांची|पाहुण्यांची|संबंधित आडनावे`,
     hi: '[अन्य] रिश्तेदार|रिश्तेदारी|संबंधी',
     en: '[other|close] relatives|relative|relations, related surnames, natevaik, natesambandh, pahune, rishtedar',
   },
@@ -113,10 +113,10 @@ export const FIELD_SYNONYMS = {
   phone: {
     mr: `[संपर्क|संपर्कासाठी] [मोबाईल|मोबा|मोब|मो|फोन|भ्रमणध्वनी|दूरध्वनी],
       संपर्क|संपर्कासाठी|मोबाईल|मोबा|मोब|मो|फोन|भ्रमणध्वनी|दूरध्वनी नं|नंबर|क्र|क्रमांक,
-      व्हॉट्सॲप|व्हॉट्सअप|व्हाट्सएप [नं|नंबर|क्रमांक], नंबर`,
+      व्हॉट्सॲप|व्हॉट्सअप|व्हाट्सएप [नं|नंबर|क्रमांक], नंबर, [कृपया|इच्छुकांनी] संपर्क करा|करावा|साधा|साधावा`,
     hi: 'संपर्क|सम्पर्क|कॉन्टैक्ट|कांटेक्ट|चलभाष|मोबाइल|मो|फोन|दूरभाष|व्हाट्सऐप|वॉट्सऐप [नं|नंबर|नम्बर|सूत्र|संख्या|करें]',
     en: `contact|mobile|mobail|mob|mo|phone|ph|cell|tel|telephone|whatsapp|sampark [no|nos|number|numbers|num|kramank],
-      m no, call, call|contact|reach us [at|on]`,
+      m no, call, call|contact|reach us [at|on], [please] call|contact at|on`,
   },
   secondPhone: {
     mr: 'दुसरा|पर्यायी मोबाईल|संपर्क|फोन|नंबर|क्रमांक [नं|नंबर|क्रमांक]',
@@ -144,7 +144,7 @@ export const OTHER_TOPICS = {
     mr: `[जन्म] रास|राशी|नक्षत्र|वार, नावरस|रास|राशी|राशीचे|जन्म नाव, नावरस, गण, नाडी, चरण, गोत्र, देवक,
       कुलदैवत, कुलदेवता, पत्रिका`,
     hi: 'राशि|जन्म [का] नाम, नक्षत्र, गोत्र, गण, मांगलिक, कुंडली',
-    en: 'rashi, ras, zodiac|sun|moon [sign], nakshatra, gotra, gan, nadi, manglik, horoscope, birth name',
+    en: 'rashi, ras, zodiac|sun|moon [sign], nakshatra, gotra, gan, nadi, manglik, horoscope, birth name, day',
   },
   personalDetail: {
     mr: 'टोपण नाव, आडनाव, मातृभाषा, [अवगत] भाषा, चष्मा, बांधा, स्वभाव, व्यसन, राष्ट्रीयत्व, नोंदणी क्र|क्रमांक',
@@ -160,7 +160,7 @@ export const OTHER_TOPICS = {
   workDetail: {
     mr: 'कंपनी, कार्यालय, ऑफिस, विभाग, अनुभव, कंपनीचे नाव, कंपनीचा|कार्यालयाचा|ऑफिसचा|नोकरीचा पत्ता',
     hi: 'कंपनी, कार्यालय, ऑफिस, विभाग, अनुभव, संस्थान, कंपनी|कार्यालय का नाम|पता',
-    en: 'company|employer|organisation|organization|office [name|address], department, [work] experience',
+    en: 'company|employer|organisation|organization|office [name|address], department, [work] experience, current|present status',
   },
   familyDetail: {
     mr: 'मामकुळ, मामेकुळ, माहेर, कौटुंबिक|कुटुंबाचे उत्पन्न',
