@@ -29,6 +29,11 @@ export function trimCharacters(text: string, characters: string = EDGE_PUNCTUATI
   return text.slice(start, end);
 }
 
+/** Whether a visarga after `letters` is part of the word. Elsewhere it was typed for a colon. */
+export function isSpeltWithVisarga(letters: string): boolean {
+  return /^(?:स्वत|नम|प्रात|दु|नि|अंत|पुन|छ|अत|मूलत|विशेषत)$/.test(letters);
+}
+
 /** Counts code points, so that an emoji counts once. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;

@@ -1,3 +1,4 @@
+import { isSpeltWithVisarga } from '../biodata/text';
 import { WORD } from './phrases';
 
 /** What follows a word: `end` is the end of the line, and `other` is anything that cannot end a label. */
@@ -27,8 +28,6 @@ const SEPARATOR_PATTERNS: readonly [Separator, RegExp][] = [
   ['space', /^([.॰0०]?\)?) |^(\.)/],
 ];
 const LINE_END = /^[.॰]?\)?$/;
-/** Words that are spelt with a visarga, which elsewhere stands for a colon. */
-const VISARGA_WORD = /^(?:स्वत|नम|प्रात|दु|नि|अंत|पुन|छ|अत|मूलत|विशेषत)$/;
 
 function readSeparator(
   word: string,
@@ -36,7 +35,7 @@ function readSeparator(
   isLast: boolean,
 ): { separator: Separator; suffixLength: number; length: number } {
   if (isLast && LINE_END.test(gap)) return { separator: 'end', suffixLength: gap.length, length: gap.length };
-  const offset = gap.startsWith('ः') && VISARGA_WORD.test(word) ? 1 : 0;
+  const offset = gap.startsWith('ः') && isSpeltWithVisarga(word) ? 1 : 0;
   for (const [separator, pattern] of SEPARATOR_PATTERNS) {
     const match = pattern.exec(gap.slice(offset));
     if (!match) continue;

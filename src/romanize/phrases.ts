@@ -42,11 +42,11 @@ const REWRITES: readonly [pattern: RegExp, replacement: string][] = [
   [/(\d) (?:ते|से) (?=\d)/g, '$1 to '],
   // A rate: ४५००० रु. महिना.
   [/(रु\.?|रुपये|हजार|\/-) महिना(?=[\s.,;)]|$)/g, '$1 per month'],
-  // Ordinals: २ रा मजला, १२ वी.
+  // Ordinals: २ रा मजला, १२ वी. Before a dot or minutes, वा is "o'clock".
   [new RegExp(`\\b1 ?(?:ला|ली)${WORD_END}`, 'g'), '1st'],
   [/\b2 ?(?:रा|री|रे)(?= )/g, '2nd'],
   [/\b3 ?(?:रा|री|रे)(?= )/g, '3rd'],
-  [new RegExp(`([04-9]|1[1-3]) ?(?:था|थी|थे|वा(?![.])|वी|वे|वीं)${WORD_END}`, 'g'), '$1th'],
+  [new RegExp(`([04-9]|1[1-3]) ?(?:था|थी|थे|वा(?![.]| \\d)|वी|वे|वीं)${WORD_END}`, 'g'), '$1th'],
 ];
 
 function translateLabel(label: string): string {

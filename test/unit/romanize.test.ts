@@ -30,6 +30,10 @@ describe('typing variants', () => {
     ['a short vowel for a long one', 'वडिल', 'Father'],
     ['a colon for the visarga', 'स्वत:चे घर', 'Own House'],
     ['a visarga for the colon', 'भाऊः राहुल', 'Brother: Rahul'],
+    ['a visarga for the colon after म', 'नामः राहुल', 'Name: Rahul'],
+    ['a visarga that is part of its word', 'नमः', 'Namah'],
+    ['two dandas for a double danda', '।। नमो बुद्धाय ।।', '|| Namo Buddhaya ||'],
+    ['an hour without its dot, which is no ordinal', '७ वा २० मि', '7 Wa 20 Mi'],
   ])('reads %s', (_, text, expected) => {
     expect(romanize(text)).toBe(expected);
   });
