@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { Biodata, Field } from './model';
 
-type Resolve = <Value>(base: Value, edited: Value, stored: Value) => Value;
+type ResolveValue = <Value>(base: Value, edited: Value, stored: Value) => Value;
 
 function indexById(fields: readonly Field[]): Map<string, Field> {
   return new Map(fields.map((field) => [field.id, field]));
@@ -16,16 +16,21 @@ function splitParts({
   return { label, hidden, content };
 }
 
-function mergeField(resolve: Resolve, base?: Field, edited?: Field, stored?: Field): Field | undefined {
-  if (!base || isEqual(base, edited) || isEqual(base, stored)) return resolve(base, edited, stored);
+function mergeField(
+  resolveValue: ResolveValue,
+  base?: Field,
+  edited?: Field,
+  stored?: Field,
+): Field | undefined {
+  if (!base || isEqual(base, edited) || isEqual(base, stored)) return resolveValue(base, edited, stored);
   // One side changed the field and the other deleted it: the typed text survives.
   if (!edited || !stored) return edited ?? stored;
   const [baseParts, editedParts, storedParts] = [splitParts(base), splitParts(edited), splitParts(stored)];
-  const label = resolve(base.label, edited.label, stored.label);
+  const label = resolveValue(base.label, edited.label, stored.label);
   return {
-    ...resolve(baseParts.content, editedParts.content, storedParts.content),
+    ...resolveValue(baseParts.content, editedParts.content, storedParts.content),
     ...(label === undefined ? {} : { label }),
-    hidden: resolve(base.hidden, edited.hidden, stored.hidden),
+    hidden: resolveValue(base.hidden, edited.hidden, stored.hidden),
   };
 }
 
@@ -35,7 +40,7 @@ function isReordered(base: Map<string, Field>, changed: Map<string, Field>): boo
 }
 
 function mergeFields(
-  resolve: Resolve,
+  resolveValue: ResolveValue,
   base: Map<string, Field>,
   edited: Map<string, Field>,
   stored: Map<string, Field>,
@@ -43,7 +48,7 @@ function mergeFields(
   const [leading, trailing] = isReordered(base, edited) ? [edited, stored] : [stored, edited];
   const orderedIds = new Set([...leading.keys(), ...trailing.keys()]);
   return [...orderedIds].flatMap(
-    (id) => mergeField(resolve, base.get(id), edited.get(id), stored.get(id)) ?? [],
+    (id) => mergeField(resolveValue, base.get(id), edited.get(id), stored.get(id)) ?? [],
   );
 }
 
@@ -55,13 +60,13 @@ function mergeFields(
 export function mergeBiodata(base: Biodata, edited: Biodata, stored: Biodata | null): Biodata {
   if (!stored) return { ...edited, photo: null, customHeaderImage: null };
 
-  const resolve: Resolve = (baseValue, editedValue, storedValue) => {
+  const resolveValue: ResolveValue = (baseValue, editedValue, storedValue) => {
     if (isEqual(baseValue, storedValue)) return editedValue;
     if (isEqual(baseValue, editedValue)) return storedValue;
     return edited.updatedAt >= stored.updatedAt ? editedValue : storedValue;
   };
   const resolveKey = <Key extends keyof Biodata>(key: Key): Biodata[Key] =>
-    resolve(base[key], edited[key], stored[key]);
+    resolveValue(base[key], edited[key], stored[key]);
 
   return {
     ...stored,
@@ -73,6 +78,11 @@ export function mergeBiodata(base: Biodata, edited: Biodata, stored: Biodata | n
     customHeaderLine: resolveKey('customHeaderLine'),
     titleLine: resolveKey('titleLine'),
     updatedAt: resolveKey('updatedAt'),
-    fields: mergeFields(resolve, indexById(base.fields), indexById(edited.fields), indexById(stored.fields)),
+    fields: mergeFields(
+      resolveValue,
+      indexById(base.fields),
+      indexById(edited.fields),
+      indexById(stored.fields),
+    ),
   };
 }

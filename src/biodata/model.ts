@@ -37,7 +37,7 @@ export interface Field extends FieldContent {
 /** A field before it is added to a biodata. */
 export type NewField = Omit<Field, 'id'>;
 
-export const PORTRAIT_IDS = ['buddha1', 'buddha2', 'buddha3', 'ambedkar1', 'ambedkar2'] as const;
+const PORTRAIT_IDS = ['buddha1', 'buddha2', 'buddha3', 'ambedkar1', 'ambedkar2'] as const;
 export type PortraitId = (typeof PORTRAIT_IDS)[number];
 
 export const HEADER_IMAGE_IDS = [...PORTRAIT_IDS, 'none', 'pair', 'custom'] as const;

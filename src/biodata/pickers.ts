@@ -19,7 +19,7 @@ export interface PickerOption {
 export const OTHER_OPTION = 'other';
 export const MIN_HEIGHT_INCHES = 48;
 export const MAX_HEIGHT_INCHES = 84;
-export const BLOOD_GROUPS = ['A+', 'A-', 'B+', 'B-', 'AB+', 'AB-', 'O+', 'O-'] as const;
+const BLOOD_GROUPS = ['A+', 'A-', 'B+', 'B-', 'AB+', 'AB-', 'O+', 'O-'] as const;
 
 function formatHeight(totalInches: number, language: Language): string {
   const feet = Math.floor(totalInches / 12);

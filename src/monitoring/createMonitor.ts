@@ -22,7 +22,7 @@ export function createMonitor({ dsn, appVersion, loadSdk }: MonitorConfig): Moni
   let initializedSdk: Promise<SentrySdk> | undefined;
 
   /** Runs `report` once the SDK has loaded. A failure of the SDK must not reach the app. */
-  function withSdk(report: (sdk: SentrySdk) => void): void {
+  function runWithSdk(report: (sdk: SentrySdk) => void): void {
     initializedSdk?.then(report).catch(() => {});
   }
 
@@ -30,11 +30,11 @@ export function createMonitor({ dsn, appVersion, loadSdk }: MonitorConfig): Moni
     startReporting(installId) {
       if (!dsn || initializedSdk) return;
       initializedSdk = loadSdk();
-      withSdk((sdk) => sdk.initSentry(createSentryOptions(dsn, { appVersion, installId })));
+      runWithSdk((sdk) => sdk.initSentry(createSentryOptions(dsn, { appVersion, installId })));
     },
 
     reportError(error) {
-      withSdk((sdk) => sdk.captureException(error));
+      runWithSdk((sdk) => sdk.captureException(error));
     },
 
     async traceTask(name, task) {
@@ -46,7 +46,7 @@ export function createMonitor({ dsn, appVersion, loadSdk }: MonitorConfig): Moni
         return result;
       } finally {
         const endTime = new Date();
-        withSdk((sdk) =>
+        runWithSdk((sdk) =>
           sdk
             .startInactiveSpan({ name, op: 'task', startTime })
             .setStatus(hasSucceeded ? SPAN_STATUS_OK : SPAN_STATUS_ERROR)

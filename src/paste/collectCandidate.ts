@@ -1,8 +1,8 @@
 import type { FieldKey, Section } from '../biodata/model';
 import { trimCharacters } from '../biodata/text';
 import type { Entry } from './entry';
-import { prefixLabel, type FieldCollector } from './fieldCollector';
-import { hasTopic, isBirthMoment, type Label } from './labels';
+import type { FieldCollector } from './fieldCollector';
+import { hasTopic, isBirthMoment, prefixLabel, type Label } from './labels';
 import { buildPhraseSet, containsWord, foldText } from './phrases';
 import { hasDigit } from './punctuation';
 import { getTopicSection, isFieldKey, PHONE_TOPICS } from './topics';
@@ -99,14 +99,15 @@ export function collectCandidateEntry(
   const [topic] = label.topics;
   const text = entry.values.join('\n');
 
-  function leaveOver(unreadText: string): void {
+  function addUnreadText(unreadText: string): void {
     if (unreadText === text) collector.addLeftover(entry.sources);
     else if (unreadText !== '') collector.addLeftover(prefixLabel(label.text, unreadText.split('\n')));
   }
 
-  if (isUnknownValue(text)) leaveOver(text);
+  if (isUnknownValue(text)) addUnreadText(text);
   else if (hasTopic(label, ...PHONE_TOPICS)) collectPhones(collector, entry);
-  else if (isBirthMoment(label)) leaveOver(collectBirth(collector, label, text));
-  else if (topic === 'height' || topic === 'bloodGroup') leaveOver(collectReading(collector, topic, text));
+  else if (isBirthMoment(label)) addUnreadText(collectBirth(collector, label, text));
+  else if (topic === 'height' || topic === 'bloodGroup')
+    addUnreadText(collectReading(collector, topic, text));
   else collectText(collector, entry, label, nearbySection);
 }

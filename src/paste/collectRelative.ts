@@ -1,8 +1,8 @@
 import type { FieldKey } from '../biodata/model';
 import { parsePhoneList } from '../biodata/phone';
 import type { Entry } from './entry';
-import { prefixLabel, type FieldCollector } from './fieldCollector';
-import { hasTopic, type Label } from './labels';
+import type { FieldCollector } from './fieldCollector';
+import { hasTopic, prefixLabel, type Label } from './labels';
 import { isFieldKey, PHONE_TOPICS } from './topics';
 import type { Person } from './vocabulary/people';
 

@@ -1,6 +1,5 @@
 import type { Entry } from './entry';
-import { prefixLabel } from './fieldCollector';
-import { isBirthMoment, splitCombinedLabel } from './labels';
+import { isBirthMoment, prefixLabel, splitCombinedLabel } from './labels';
 
 const VALUE_DELIMITERS = [/\n/, / \/ /, /\/(?!-)/, /,(?![\d०-९])/, / (?:व|आणि|और|एवं|and|&|-) /];
 

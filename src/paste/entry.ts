@@ -1,6 +1,7 @@
 import type { Section } from '../biodata/model';
 import type { Line } from './lines';
 import type { Segment } from './segments';
+import type { Topic } from './vocabulary/topics';
 
 /** A label with all the lines of its value, or one piece of text that belongs to no label. */
 export interface Entry extends Omit<Segment, 'value' | 'source'> {
@@ -15,4 +16,11 @@ export interface Entry extends Omit<Segment, 'value' | 'source'> {
   followsHeading: boolean;
   /** The relative whom the entry describes although its label names nobody. Set by `assignOwners`. */
   owner?: Entry;
+}
+
+export function replaceTopic(entry: Entry, topic: Topic): Entry {
+  return {
+    ...entry,
+    label: { text: entry.label?.text ?? '', person: entry.label?.person ?? null, topics: [topic] },
+  };
 }

@@ -3,6 +3,7 @@ import { MAX_FIELD_COUNT } from '../biodata/limits';
 import type { FieldKey, NewField, Section } from '../biodata/model';
 import { trimCharacters } from '../biodata/text';
 import type { Language } from '../i18n/language';
+import { prefixLabel } from './labels';
 import { readPicker } from './values/picker';
 
 const MAX_CUSTOM_FIELD_COUNT = MAX_FIELD_COUNT - FIELD_KEYS.length;
@@ -62,9 +63,4 @@ export class FieldCollector {
     }));
     return [...builtInFields, ...customFields];
   }
-}
-
-/** Puts `label`, unless it is empty, before the first of `lines`. */
-export function prefixLabel(label: string, lines: readonly string[]): string[] {
-  return lines.map((line, index) => (index === 0 && label !== '' ? `${label}: ${line}` : line));
 }

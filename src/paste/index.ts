@@ -7,6 +7,7 @@ import { splitCombinedEntry } from './combinedLabels';
 import { resolveTopics } from './context';
 import { groupEntries } from './groupEntries';
 import { extractHeader, type PastedHeader } from './header';
+import { labelHeadline } from './headline';
 import { detectLanguage } from './language';
 import { splitLines } from './lines';
 import { assignOwners } from './owners';
@@ -40,7 +41,8 @@ export function readPasted(text: string): PasteResult {
   const segments = unfoldTables(splitLines(text)).flatMap(splitSegments);
   const language = detectLanguage(segments);
   const { header, body } = extractHeader(segments);
-  const entries = assignOwners(resolveTopics(groupEntries(body)).flatMap(splitCombinedEntry));
+  const labelledEntries = labelHeadline(resolveTopics(groupEntries(body)));
+  const entries = assignOwners(labelledEntries.flatMap(splitCombinedEntry));
 
   const problem = findProblem(text, entries);
   if (problem) {

@@ -11,7 +11,7 @@ import {
   createUnknownLabel,
   hasExplicitSeparator,
   listSpans,
-  matchFirst,
+  matchFirstSpan,
   type LabelMatch,
 } from './spans';
 import type { Token } from './tokens';
@@ -63,7 +63,7 @@ function findKnownInnerLabel(
     (span) =>
       !/[,\t]/.test(span.text) && (span.separator !== 'space' || span.hasNumericValue || followsDelimiter),
   );
-  const match = matchFirst(spans, matchLabel);
+  const match = matchFirstSpan(spans, matchLabel);
   return match && startsField(match, current) ? match : null;
 }
 
@@ -81,8 +81,8 @@ function findDelimitedLabel(
       token.start < span.valueStart && findKnownInnerLabel(line, tokens.slice(index), current),
   );
   return (
-    matchFirst([span], matchApproximateLabel) ??
-    (endsWithKnownLabel ? null : matchFirst([span], createUnknownLabel))
+    matchFirstSpan([span], matchApproximateLabel) ??
+    (endsWithKnownLabel ? null : matchFirstSpan([span], createUnknownLabel))
   );
 }
 

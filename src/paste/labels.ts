@@ -77,7 +77,7 @@ function matchJoinedWords(folded: string): Meaning | null {
 }
 
 /** Matches a topic, a person, or both in either order: "Father's name", "Name of the father". */
-function matchSingle(text: string, lookup: Lookup): Meaning | null {
+function matchSingleLabel(text: string, lookup: Lookup): Meaning | null {
   const words = foldWords(text);
   const topic = findTopic(words.join(''), lookup);
   if (topic) return { person: null, topics: [topic] };
@@ -100,9 +100,9 @@ export function splitCombinedLabel(text: string): string[] {
   return text.split(CONJUNCTION).map((part) => part.trim());
 }
 
-function matchCombined(text: string, lookup: Lookup): Meaning | null {
+function matchCombinedLabel(text: string, lookup: Lookup): Meaning | null {
   if (!CONJUNCTION.test(text)) return null;
-  const parts = splitCombinedLabel(text).map((part) => matchSingle(part, lookup));
+  const parts = splitCombinedLabel(text).map((part) => matchSingleLabel(part, lookup));
   if (!parts.every((part) => part !== null)) return null;
   const people = [...new Set(parts.flatMap((part) => part.person ?? []))];
   return {
@@ -117,18 +117,18 @@ function choosePersonForGroup(people: readonly Person[]): Person {
     : 'otherRelative';
 }
 
-function matchWith(text: string, lookup: Lookup): Label | null {
+function matchLabelWithLookup(text: string, lookup: Lookup): Label | null {
   const beforeBracket = /^([^()]+)\([^()]+\)$/.exec(text)?.[1];
   const meaning =
-    matchSingle(text, lookup) ??
-    matchCombined(text, lookup) ??
-    (beforeBracket ? matchWith(beforeBracket, lookup) : null);
+    matchSingleLabel(text, lookup) ??
+    matchCombinedLabel(text, lookup) ??
+    (beforeBracket ? matchLabelWithLookup(beforeBracket, lookup) : null);
   return meaning && { ...meaning, text };
 }
 
 /** Returns the known label that `text` spells, or `null`. */
 export function matchLabel(text: string): Label | null {
-  return matchWith(text, findExactMeaning);
+  return matchLabelWithLookup(text, findExactMeaning);
 }
 
 /** Like `matchLabel`, but allows neutral words such as "current", wrong letters and a missing space. */
@@ -136,7 +136,9 @@ export function matchApproximateLabel(text: string): Label | null {
   const essentialText = removeWords(text, NEUTRAL_WORD_SET);
   const variants = [...new Set([text, essentialText])];
   for (const lookup of [findExactMeaning, findNearestMeaning]) {
-    const label = variants.map((variant) => matchWith(variant, lookup)).find((match) => match !== null);
+    const label = variants
+      .map((variant) => matchLabelWithLookup(variant, lookup))
+      .find((match) => match !== null);
     if (label) return { ...label, text };
   }
   const meaning = matchJoinedWords(foldText(text));
@@ -165,4 +167,9 @@ export function canBeValue(label: Label): boolean {
 /** Whether any topic of `label` is the date or time of birth. */
 export function isBirthMoment({ topics }: Label): boolean {
   return topics.some((topic) => topic === 'birth' || topic === 'birthDate' || topic === 'birthTime');
+}
+
+/** Puts `label`, unless it is empty, before the first of `lines`. */
+export function prefixLabel(label: string, lines: readonly string[]): string[] {
+  return lines.map((line, index) => (index === 0 && label !== '' ? `${label}: ${line}` : line));
 }

@@ -6,7 +6,7 @@ import {
   createUnknownLabel,
   hasExplicitSeparator,
   listSpans,
-  matchFirst,
+  matchFirstSpan,
   type LabelMatch,
 } from './spans';
 import type { Token } from './tokens';
@@ -17,17 +17,17 @@ const SERIAL_NUMBER = /^[\d०-९]{1,2}[ -]{1,3}$/;
 /** Tries the readings of a line's first words from the most to the least certain. */
 function matchFirstWords(line: string, tokens: readonly Token[]): LabelMatch | null {
   const spans = listSpans(line, tokens.slice(0, MAX_LABEL_WORD_COUNT));
-  const known = matchFirst(spans, matchLabel);
+  const known = matchFirstSpan(spans, matchLabel);
   const isAddressAbbreviation = hasTopic(known?.label, 'addressPart') && known?.text.endsWith('.');
   if (known && (known.separator !== 'space' || isAddressAbbreviation)) return known;
 
   const explicitSpans = spans.filter(hasExplicitSeparator);
   const colonSpans = spans.filter((span) => span.separator === 'colon');
   return (
-    matchFirst(explicitSpans.slice(-2), matchApproximateLabel) ??
-    matchFirst(colonSpans, createUnknownLabel) ??
+    matchFirstSpan(explicitSpans.slice(-2), matchApproximateLabel) ??
+    matchFirstSpan(colonSpans, createUnknownLabel) ??
     (known && canOmitSeparator(known) ? known : null) ??
-    matchFirst(explicitSpans.slice(-1), createUnknownLabel)
+    matchFirstSpan(explicitSpans.slice(-1), createUnknownLabel)
   );
 }
 

@@ -61,7 +61,7 @@ function introducesPerson({ relative, topics }: Scope): boolean {
 }
 
 /** Returns what indentation, headings and line breaks say, or `undefined` if they leave it open. */
-function judgeByLayout(entry: Entry, { relative, lastEntry }: Scope): boolean | undefined {
+function isOwnedByLayout(entry: Entry, { relative, lastEntry }: Scope): boolean | undefined {
   const isHeading = entry.separator === 'end' && entry.values.length === 0;
   if (isHeading || entry.label?.person === 'candidate') return false;
   if (isParent(relative) && hasTopic(entry.label, 'address', 'nativeVillage')) return undefined;
@@ -72,7 +72,7 @@ function judgeByLayout(entry: Entry, { relative, lastEntry }: Scope): boolean | 
   return lastEntry !== relative && isNestedUnder(lastEntry.line, relative.line) ? false : undefined;
 }
 
-function isRelativesPhone(entry: Entry, scope: Scope, evidence: Evidence): boolean {
+function isRelativePhone(entry: Entry, scope: Scope, evidence: Evidence): boolean {
   const { candidateHasTopic, relativeHasLabel, recursLater, next } = evidence;
   const precedesRelative = isAboutRelative(next?.label) && hasTopic(next?.label, 'name');
   if (isFamilyContact(entry))
@@ -87,7 +87,7 @@ function isRelativesPhone(entry: Entry, scope: Scope, evidence: Evidence): boole
   );
 }
 
-function judgeByTopic(entry: Entry, scope: Scope, evidence: Evidence): boolean {
+function isOwnedByTopic(entry: Entry, scope: Scope, evidence: Evidence): boolean {
   const { label, line, section } = entry;
   const { relative, topics } = scope;
   const { candidateHasTopic, recursLater } = evidence;
@@ -109,7 +109,7 @@ function judgeByTopic(entry: Entry, scope: Scope, evidence: Evidence): boolean {
   if (hasTopic(label, 'education', 'educationDetail', 'maritalStatus', 'age'))
     return candidateHasTopic || isInFamilyBlock || isNamedSibling;
   if (hasTopic(label, 'phone'))
-    return !topics.has('phone') && introducesPerson(scope) && isRelativesPhone(entry, scope, evidence);
+    return !topics.has('phone') && introducesPerson(scope) && isRelativePhone(entry, scope, evidence);
   if (hasTopic(label, 'address', 'nativeVillage'))
     return (
       !isParent(relative) &&
@@ -122,7 +122,7 @@ function judgeByTopic(entry: Entry, scope: Scope, evidence: Evidence): boolean {
 
 function describesRelative(entry: Entry, scope: Scope, evidence: Evidence): boolean {
   const canDescribeRelative = hasTopic(entry.label, ...RELATIVE_TOPICS);
-  return canDescribeRelative && (judgeByLayout(entry, scope) ?? judgeByTopic(entry, scope, evidence));
+  return canDescribeRelative && (isOwnedByLayout(entry, scope) ?? isOwnedByTopic(entry, scope, evidence));
 }
 
 /** "2) Ajay" after the details of "1) Amit". */

@@ -1,6 +1,5 @@
 import type { Entry } from './entry';
-import { prefixLabel } from './fieldCollector';
-import { hasTopic, matchLabel, type Label } from './labels';
+import { hasTopic, matchLabel, prefixLabel, type Label } from './labels';
 import { buildPhraseSet, foldText, splitWords } from './phrases';
 import { isFieldKey } from './topics';
 import { FORMAT_HINTS, INCOME_PERIODS, PROPERTY_KINDS } from './vocabulary/values';

@@ -6,7 +6,7 @@ import type { Topic } from './vocabulary/topics';
 /** Topics that one biodata states only once. */
 const SINGLE_TOPICS: readonly Topic[] = ['birth', 'birthDate', 'age', 'height', 'education', 'occupation'];
 
-function isCandidates(entry: Entry, topic: Topic): boolean {
+function isCandidateEntry(entry: Entry, topic: Topic): boolean {
   return (
     hasTopic(entry.label, topic) && !entry.owner && !isAboutRelative(entry.label) && entry.values.length > 0
   );
@@ -14,14 +14,14 @@ function isCandidates(entry: Entry, topic: Topic): boolean {
 
 /** Returns the index at which another person's biodata starts, or the length of `entries`. */
 export function findSecondBiodata(entries: readonly Entry[]): number {
-  const [first, ...others] = entries.filter((entry) => isCandidates(entry, 'name'));
+  const [first, ...others] = entries.filter((entry) => isCandidateEntry(entry, 'name'));
   const firstName = foldText(first?.values[0] ?? '');
   const second = others.find((entry) => foldText(entry.values[0] ?? '') !== firstName);
   if (!second) return entries.length;
   const index = entries.indexOf(second);
   const halves = [entries.slice(0, index), entries.slice(index)];
   const repeatsTopic = SINGLE_TOPICS.some((topic) =>
-    halves.every((half) => half.some((entry) => isCandidates(entry, topic))),
+    halves.every((half) => half.some((entry) => isCandidateEntry(entry, topic))),
   );
   return repeatsTopic ? index : entries.length;
 }

@@ -53,7 +53,10 @@ export function listSpans(line: string, tokens: readonly Token[]): Span[] {
   return spans;
 }
 
-export function matchFirst(spans: readonly Span[], match: (text: string) => Label | null): LabelMatch | null {
+export function matchFirstSpan(
+  spans: readonly Span[],
+  match: (text: string) => Label | null,
+): LabelMatch | null {
   for (const span of spans) {
     const label = match(span.text.replace(/\t/g, ' '));
     if (label) return { ...span, label };

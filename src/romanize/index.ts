@@ -3,7 +3,7 @@ import { normalizeInput } from './normalizeInput';
 import { rewritePhrases } from './phrases';
 import { spellWord } from './spellWord';
 import { findTerm, type Replacement } from './terms';
-import { tokenize, type Token } from './tokens';
+import { tokenizeText, type Token } from './tokens';
 
 function spellToken(token: Token, next?: Token): string {
   const spelling = spellWord(token.word);
@@ -24,7 +24,7 @@ function replaceToken(token: Token, index: number, tokens: readonly Token[]): Re
  * the glossary. Digits become Latin; Latin text, punctuation and line breaks are kept.
  */
 export function romanize(text: string): string {
-  const { prefix, tokens } = tokenize(rewritePhrases(normalizeInput(text)));
+  const { prefix, tokens } = tokenizeText(rewritePhrases(normalizeInput(text)));
   const parts = [prefix];
   let nextIndex = 0;
   for (const [index, token] of tokens.entries()) {

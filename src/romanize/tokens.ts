@@ -9,7 +9,7 @@ export interface Token {
   separator: string;
 }
 
-export function tokenize(text: string): { prefix: string; tokens: Token[] } {
+export function tokenizeText(text: string): { prefix: string; tokens: Token[] } {
   const words = text.match(WORD_PATTERN) ?? [];
   const [prefix = '', ...separators] = text.split(WORD_PATTERN);
   return { prefix, tokens: words.map((word, index) => ({ word, separator: separators[index] ?? '' })) };

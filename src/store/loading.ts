@@ -63,7 +63,7 @@ export function loadBiodatas(timeoutMs?: number): AppThunk {
 }
 
 /** Removes the files left by a process that ended between a photo's write and its record's. */
-function sweepOrphanedPhotos(): AppThunk {
+function removeUnreferencedPhotos(): AppThunk {
   return async (_dispatch, getState, services) => {
     const referencedUris = new Set(selectBiodatas(getState()).flatMap(listPhotoUris));
     const { unreadable } = getState().biodatas;
@@ -82,6 +82,6 @@ export function initializeStore(): AppThunk {
       files.clearCache().catch(monitor.reportError),
     ]);
     if (Object.values(getState().biodatas.unreadable).includes('slow')) await dispatch(loadBiodatas());
-    await dispatch(sweepOrphanedPhotos()).catch(monitor.reportError);
+    await dispatch(removeUnreferencedPhotos()).catch(monitor.reportError);
   };
 }

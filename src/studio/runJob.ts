@@ -5,7 +5,7 @@ import { StudioHttpError, type RemoteJob, type StudioApi } from './api';
 
 export const POLL_INTERVAL_MS = 3_000;
 /** Counted from the accepted upload. */
-export const JOB_TIMEOUT_MS = 90_000;
+const JOB_TIMEOUT_MS = 90_000;
 const REQUEST_TIMEOUT_MS = 15_000;
 const TRANSFER_TIMEOUT_MS = 60_000;
 const RETRY_COUNT = 3;

@@ -19,8 +19,10 @@ test('no Marathi or Hindi text is left in English', () => {
   ).toEqual([]);
 });
 
-test("a user's text is inserted as it is, and numbers get the language's digits", () => {
-  expect(translateText({ mr: '{title} {count}' }, 'mr', { title: '$& {count} 2', count: 12 })).toBe(
-    '$& {count} 2 १२',
-  );
+test("a user's text is inserted as it is", () => {
+  expect(translateText({ mr: '{title}' }, 'mr', { title: '$& {count} 2', count: 12 })).toBe('$& {count} 2');
+});
+
+test("a number gets the language's digits", () => {
+  expect(translateText({ mr: '{count}' }, 'mr', { count: 12 })).toBe('१२');
 });

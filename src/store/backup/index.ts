@@ -1,12 +1,12 @@
 import { toLocalIsoDate } from '../../biodata/dates';
 import type { Biodata } from '../../biodata/model';
+import { buildCopyTitle } from '../../biodata/titles';
 import type { OutputFile } from '../../host';
 import { recordsRead } from '../biodatasSlice';
 import { assertCapacity } from '../library';
 import { selectBiodatas } from '../selectors';
 import { readBundle, reassignBundle } from '../storage/bundle';
 import { listBiodataIds, writeBiodata } from '../storage/repository';
-import { buildCopyTitle } from '../../biodata/titles';
 import type { AppThunk } from '../types';
 import { packBackup, unpackBackup } from './archive';
 

@@ -13,7 +13,7 @@ import {
 import { getPhotoOwnerId, listPhotoUris, PHOTO_URI_PATTERN } from '../../biodata/photoUris';
 import { LANGUAGES } from '../../i18n/language';
 
-export const RECORD_VERSION = 1;
+const RECORD_VERSION = 1;
 
 export type Restored = { status: 'ok'; biodata: Biodata } | { status: 'damaged' | 'newer-version' };
 

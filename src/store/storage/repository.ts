@@ -14,7 +14,7 @@ export type UnreadableReason = Exclude<ReadResult['status'], 'ok' | 'missing'>;
 export type PhotoFiles = ReadonlyMap<string, Uint8Array>;
 type Stores = Pick<Host, 'records' | 'photos' | 'monitor'>;
 
-export function toRecordKey(biodataId: string): string {
+function buildRecordKey(biodataId: string): string {
   return KEY_PREFIX + biodataId;
 }
 
@@ -35,7 +35,7 @@ export async function readBiodata(
   timeoutMs = READ_TIMEOUT_MS,
 ): Promise<ReadResult> {
   try {
-    const text = await pTimeout(records.read(toRecordKey(id)), { milliseconds: timeoutMs });
+    const text = await pTimeout(records.read(buildRecordKey(id)), { milliseconds: timeoutMs });
     if (text === null) return { status: 'missing' };
     const restored = restoreBiodata(text);
     return restored.status === 'ok' && restored.biodata.id !== id ? { status: 'damaged' } : restored;
@@ -72,7 +72,7 @@ export async function writeBiodata(
     for (const [uri, jpeg] of newFiles) {
       if (referencedUris.includes(uri)) await stores.photos.write(uri, jpeg);
     }
-    await stores.records.write(toRecordKey(biodata.id), serializeBiodata(biodata));
+    await stores.records.write(buildRecordKey(biodata.id), serializeBiodata(biodata));
   } catch (error) {
     await removeOrphanedPhotos(stores, [...newFiles.keys()]);
     throw error;
@@ -86,6 +86,6 @@ export async function writeBiodata(
 
 export async function removeBiodata(stores: Stores, id: string): Promise<void> {
   const ownedUris = (await stores.photos.listUris()).filter((uri) => getPhotoOwnerId(uri) === id);
-  await stores.records.remove(toRecordKey(id));
+  await stores.records.remove(buildRecordKey(id));
   await removeOrphanedPhotos(stores, ownedUris);
 }

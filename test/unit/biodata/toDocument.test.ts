@@ -24,14 +24,17 @@ test('a name alone gives no rows and no headings', () => {
   });
 });
 
-test('a language switch translates defaults and leaves typed text', () => {
+test('a language switch translates defaults', () => {
   const english = { ...sample, language: 'en' };
   expect(toDocument(english, SAMPLE_TODAY)).toMatchObject({
     headerLine: 'Namo Buddhaya',
     title: 'Buddhist Marriage Biodata',
-    name: SAMPLE_NAME,
   });
   expect(listRows(english)).toContainEqual(expect.objectContaining({ label: 'Religion', value: 'Buddhist' }));
+});
+
+test('a language switch leaves typed text', () => {
+  expect(toDocument({ ...sample, language: 'en' }, SAMPLE_TODAY).name).toBe(SAMPLE_NAME);
 });
 
 test('exactly the hidden rows are absent', () => {

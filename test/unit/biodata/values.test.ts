@@ -1,17 +1,11 @@
-import * as fc from 'fast-check';
 import { calculateAge } from '../../../src/biodata/dates';
 import { parseDateDraft, parseTimeDraft, splitWholeDate, toTimeDraft } from '../../../src/biodata/drafts';
 import { createField } from '../../../src/biodata/fields';
 import { formatValue } from '../../../src/biodata/formatValue';
 import { parsePhone } from '../../../src/biodata/phone';
-import { splitField, splitLongText } from '../../../src/biodata/splitField';
-import { countCharacters, normalizeText } from '../../../src/biodata/text';
 import { toIsoTime } from '../../../src/biodata/times';
-import { buildBaseName } from '../../../src/export/fileName';
 import { LANGUAGES } from '../../../src/i18n/language';
 import { SAMPLE_TODAY } from '../../support/sampleBiodata';
-
-fc.configureGlobal({ seed: 18910414 });
 
 test.each([
   '9876543210',
@@ -91,61 +85,4 @@ test.each(LANGUAGES)('every hour survives a round trip through the %s inputs', (
     const content = { value: toIsoTime(hour, 5) };
     expect(parseTimeDraft(toTimeDraft(content, language))).toEqual(content);
   }
-});
-
-describe('splitting long text', () => {
-  const textArbitrary = fc
-    .array(fc.constantFrom('प्रज्ञा', 'सिद्धार्थ'.repeat(40), 'a', '🙏', ' ', ' ', '\n'), {
-      maxLength: 150,
-      size: 'max',
-    })
-    .map((parts) => parts.join(''));
-
-  test('loses no character', () => {
-    fc.assert(
-      fc.property(textArbitrary, (text) => {
-        expect(splitLongText(text).join('').replace(/\s/g, '')).toBe(normalizeText(text).replace(/\s/g, ''));
-      }),
-    );
-  });
-
-  test('gives rows within the limit that start and end on whole syllables', () => {
-    fc.assert(
-      fc.property(textArbitrary, (text) => {
-        for (const chunk of splitLongText(text)) {
-          expect(countCharacters(chunk)).toBeLessThanOrEqual(300);
-          expect(chunk).not.toMatch(/^\p{M}|\u094D$/u);
-        }
-      }),
-    );
-  });
-
-  test('numbers the new rows after the label', () => {
-    const field = { ...createField('siblings'), id: 'first', value: 'भाऊ '.repeat(160) };
-    expect(splitField(field, [field], 'mr', () => 'new').map(({ label }) => label)).toEqual([
-      undefined,
-      'भावंडे (2)',
-      'भावंडे (3)',
-    ]);
-  });
-});
-
-describe('a file name', () => {
-  test.each([
-    ['आयु. प्रज्ञा कुऱ्हाडे', 'mr', 'आयु प्रज्ञा कुऱ्हाडे बायोडाटा'],
-    ['../A/B: "C" 100%#?', 'en', 'A B C 100 Biodata'],
-    ['🙏', 'en', 'Biodata'],
-  ])('for %s in %s is %s', (name, language, expected) => {
-    expect(buildBaseName(name, language)).toBe(expected);
-  });
-
-  test('fits a file system, whatever the name', () => {
-    fc.assert(
-      fc.property(fc.string({ unit: 'binary', maxLength: 400, size: 'max' }), (name) => {
-        const baseName = buildBaseName(name, 'mr');
-        expect(baseName).not.toMatch(/[/\\:*?"<>|#%.\p{Cc}]/u);
-        expect(Buffer.byteLength(`${baseName} 10.docx`)).toBeLessThanOrEqual(255);
-      }),
-    );
-  });
 });

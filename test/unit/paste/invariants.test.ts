@@ -46,7 +46,7 @@ const gap = fc.constantFrom(
 );
 
 /** Labels, values and separators in any order, with unique words that no vocabulary holds. */
-const jumble = fc.array(fc.tuple(word, gap), { maxLength: 26, size: 'max' }).map((pairs) => {
+const textArbitrary = fc.array(fc.tuple(word, gap), { maxLength: 26, size: 'max' }).map((pairs) => {
   const uniqueWords: string[] = [];
   const text = pairs
     .flat()
@@ -61,7 +61,7 @@ const jumble = fc.array(fc.tuple(word, gap), { maxLength: 26, size: 'max' }).map
 
 test('no word is lost', () => {
   fc.assert(
-    fc.property(jumble, ({ text, uniqueWords }) => {
+    fc.property(textArbitrary, ({ text, uniqueWords }) => {
       const survivingText = joinSurvivingText(readPasted(text));
       expect(uniqueWords.filter((uniqueWord) => !survivingText.includes(uniqueWord))).toEqual([]);
     }),
@@ -71,7 +71,7 @@ test('no word is lost', () => {
 
 test('each key, and each custom label within a section, occurs once', () => {
   fc.assert(
-    fc.property(jumble, ({ text }) => {
+    fc.property(textArbitrary, ({ text }) => {
       const ids = readPasted(text).fields.map(({ key, section, label }) => `${section} ${key} ${label}`);
       expect(ids).toEqual([...new Set(ids)]);
     }),
@@ -81,7 +81,7 @@ test('each key, and each custom label within a section, occurs once', () => {
 
 test('custom labels are not empty and within the length limit', () => {
   fc.assert(
-    fc.property(jumble, ({ text }) => {
+    fc.property(textArbitrary, ({ text }) => {
       const customFields = readPasted(text).fields.filter(({ key }) => key === 'custom');
       expect(customFields.filter(({ label }) => !label || label.length > MAX_LABEL_LENGTH)).toEqual([]);
     }),

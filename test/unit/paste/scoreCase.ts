@@ -24,12 +24,12 @@ export function joinSurvivingText({ fields, leftover }: PasteResult): string {
 export function scoreCase(pasteCase: PasteCase): Record<'wrong' | 'lost' | 'unexpected', string[]> {
   const result = readPasted(pasteCase.text);
   const findField = (key: string) => result.fields.find((field) => field.key === key);
-  const isRight = (key: string, expected: string) =>
+  const matchesExpected = (key: string, expected: string) =>
     STORED_VALUE_KEYS.includes(key)
       ? findField(key)?.value === expected
       : findField(key)?.shown.includes(expected);
   const wrong = Object.entries(pasteCase.expect)
-    .filter(([key, expected]) => !isRight(key, expected))
+    .filter(([key, expected]) => !matchesExpected(key, expected))
     .map(([key, expected]) => `${key}: expected ${expected}, got ${findField(key)?.shown}`);
   if (pasteCase.problem && pasteCase.problem !== result.problem) wrong.push(`problem: got ${result.problem}`);
   return {

@@ -70,7 +70,7 @@ async function expectNothingLost({ disk, confirmedSaves, confirmedDeletes, delet
   for (const confirmed of confirmedSaves) {
     const found = restarted.getBiodata(confirmed.id);
     if (!found && deleteRequests.has(confirmed.id)) continue;
-    // An unconfirmed later write may have landed, but nothing older than the confirmed save may appear.
+    // An unconfirmed later write may have completed, but nothing older than the confirmed save may appear.
     if (found.updatedAt > confirmed.updatedAt)
       expect(getRevision(found)).toBeGreaterThanOrEqual(getRevision(confirmed));
     else expect(found).toEqual(confirmed);

@@ -85,24 +85,36 @@ test('a slow record delays no other, and appears when it arrives', async () => {
   expect(app.getState().biodatas.unreadable).toEqual({});
 });
 
-test('storage that cannot be listed is a failure, and no photo is swept', async () => {
-  const earlier = await openApp();
-  await earlier.addSavedBiodata('प्रज्ञा', { hasPhoto: true });
-  const app = createApp(createMemoryHost(earlier.disk));
-  jest.spyOn(app.host.records, 'listKeys').mockRejectedValue(new Error('database is locked'));
-  await app.dispatch(initializeStore());
-  expect(app.getState().biodatas.loadStatus).toBe('failed');
-  expect(app.disk.photos.size).toBe(2);
+describe('storage that cannot be listed', () => {
+  let app;
+
+  beforeEach(async () => {
+    const earlier = await openApp();
+    await earlier.addSavedBiodata('प्रज्ञा', { hasPhoto: true });
+    app = createApp(createMemoryHost(earlier.disk));
+    jest.spyOn(app.host.records, 'listKeys').mockRejectedValue(new Error('database is locked'));
+    await app.dispatch(initializeStore());
+  });
+
+  test('fails the load', () => {
+    expect(app.getState().biodatas.loadStatus).toBe('failed');
+  });
+
+  test('keeps its photos', () => {
+    expect(app.disk.photos.size).toBe(2);
+  });
 });
 
-test('settings and the install id survive a restart', async () => {
+test('settings survive a restart', async () => {
   const app = await openApp();
-  await app.dispatch(updateSettings({ appLanguage: 'hi', aiConsentGiven: true }));
+  const settings = { appLanguage: 'hi', aiConsentGiven: true };
+  await app.dispatch(updateSettings(settings));
+  expect((await openApp(app.disk)).getState().settings).toMatchObject(settings);
+});
+
+test('the install id survives a restart', async () => {
+  const app = await openApp();
   const { installId } = app.getState().settings;
   expect(installId).not.toBe('');
-  expect((await openApp(app.disk)).getState().settings).toMatchObject({
-    appLanguage: 'hi',
-    aiConsentGiven: true,
-    installId,
-  });
+  expect((await openApp(app.disk)).getState().settings.installId).toBe(installId);
 });

@@ -67,14 +67,24 @@ test('a failed save is shown until a retry works', async () => {
   expect((await openApp(app.disk)).getField(id, 'name').value).toBe('प्रज्ञा');
 });
 
-test('a save that hangs is shown as failed, and its text survives a restart', async () => {
-  const app = await openApp();
-  const id = app.dispatch(startBiodata());
-  app.host.records.runExclusive = () => new Promise(() => {});
-  app.typeText(id, 'name', 'प्रज्ञा');
-  await jest.runAllTimersAsync();
-  expect(selectSaveFailure(app.getState())).toBe('unknown');
-  expect((await openApp(app.disk)).getField(id, 'name').value).toBe('प्रज्ञा');
+describe('a save that hangs', () => {
+  let app, id;
+
+  beforeEach(async () => {
+    app = await openApp();
+    id = app.dispatch(startBiodata());
+    app.host.records.runExclusive = () => new Promise(() => {});
+    app.typeText(id, 'name', 'प्रज्ञा');
+    await jest.runAllTimersAsync();
+  });
+
+  test('is shown as failed', () => {
+    expect(selectSaveFailure(app.getState())).toBe('unknown');
+  });
+
+  test('loses no text on a restart', async () => {
+    expect((await openApp(app.disk)).getField(id, 'name').value).toBe('प्रज्ञा');
+  });
 });
 
 test('a failed photo replacement keeps the old photo and leaves no new file', async () => {

@@ -112,12 +112,20 @@ test("the server's refusal code reaches the job", async () => {
   expect(getJob()).toMatchObject({ state: 'failed', errorCode: 'many_faces' });
 });
 
-test('cancelling attaches nothing and deletes the remote copy', async () => {
-  await runJobFor(1_000);
-  await app.dispatch(cancelStudioJob(id, getPhoto().croppedUri));
-  await jest.runAllTimersAsync();
-  expect([getJob(), getPhoto().studioUri]).toEqual([null, null]);
-  expect(studio.deleteJob).toHaveBeenCalledTimes(1);
+describe('cancelling', () => {
+  beforeEach(async () => {
+    await runJobFor(1_000);
+    await app.dispatch(cancelStudioJob(id, getPhoto().croppedUri));
+    await jest.runAllTimersAsync();
+  });
+
+  test('attaches nothing', () => {
+    expect([getJob(), getPhoto().studioUri]).toEqual([null, null]);
+  });
+
+  test('deletes the remote copy', () => {
+    expect(studio.deleteJob).toHaveBeenCalledTimes(1);
+  });
 });
 
 test.each(['this tab', 'another tab'])('a photo replaced in %s does not get the old result', async (tab) => {

@@ -22,7 +22,7 @@ beforeEach(async () => {
   secondTab = await openApp(firstTab.disk);
 });
 
-/** Neither tab hears of the other's write before its own. */
+/** Neither tab is notified of the other's write before its own. */
 async function saveBothAndRestart() {
   await firstTab.dispatch(flushEdits());
   await secondTab.dispatch(flushEdits());
