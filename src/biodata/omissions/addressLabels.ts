@@ -21,14 +21,16 @@ const LABELLED_ADDRESS = new RegExp(
   'gi',
 );
 
+/** Many people type a visarga for the colon, or only a space. "पता नहीं" means "not known". */
+const LABEL_WITHOUT_COLON = /(पत्ता|address|पता(?=ः))(?:ः| (?![:=–-]))/gi;
+
 export function isAddressLabel(label: string): boolean {
   return ADDRESS_ROW_LABEL.test(label) && !NATIVE_PLACE_LABEL.test(label);
 }
 
 /** Removes each "पत्ता: …" or "Address: …" part of `text`, but not the line breaks in it. */
 export function removeLabelledAddresses(text: string): string {
-  // Many people type a visarga for the colon.
-  return text.replace(/(पत्ता|पता)ः/g, '$1:').replace(LABELLED_ADDRESS, (match, boundary: string) => {
+  return text.replace(LABEL_WITHOUT_COLON, '$1:').replace(LABELLED_ADDRESS, (match, boundary: string) => {
     if (NATIVE_PLACE_LABEL.test(match)) return match;
     return boundary + match.slice(boundary.length).replace(/.+/g, '');
   });

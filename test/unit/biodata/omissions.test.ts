@@ -65,6 +65,7 @@ describe('omitting contact', () => {
   test.each([
     ['विलास सरवदे, पत्ता: साईकृपा, कोथरूड, पुणे', 'विलास सरवदे'],
     ['विलास सरवदे सध्याचा पत्ताः साईकृपा, कल्याण (पूर्व), ठाणे', 'विलास सरवदे'],
+    ['रमेश पत्ता साईकृपा, कोथरूड', 'रमेश'],
     ['रमेश (पता - साईकृपा, इंदौर), सुरेश (भोपाल)', 'रमेश, सुरेश (भोपाल)'],
     ['Vilas, Add:- Sai Krupa, Pune; Suresh, Wardha', 'Vilas; Suresh, Wardha'],
     ['Vilas\nAddress:\nSai Krupa,\nKothrud\nSuresh, Wardha', 'Vilas\nSuresh, Wardha'],
@@ -89,6 +90,8 @@ describe('omitting contact', () => {
     ['Vilas - 12 M.G. Road, Pune', 'Vilas, Pune'],
     ['Vilas, Shanti Nagar Plot 12, Pune', 'Vilas, Pune'],
     ['विलास, दुसरा मजला, बोधी सदन, तुकडोजी वॉर्ड, हिंगणघाट', 'विलास, हिंगणघाट'],
+    ['Vilas, Maitri Society, Pune', 'Vilas, Pune'],
+    ['रमेश, एन-७, सिडको, नांदेड', 'रमेश, नांदेड'],
     ['Vilas, Plot No: 5, near Buddha Vihar', 'Vilas'],
     ['Vilas\nPlot 12,\nShanti Nagar,\nNagpur\n440022', 'Vilas\nNagpur'],
   ])('removes the house, street and PIN code in %j', (text, expected) => {
@@ -105,6 +108,9 @@ describe('omitting contact', () => {
     'श्रीनिवास - शिक्षक',
     'लिपिक नगर परिषद, वर्धा',
     'स्वतःचा फ्लॅट, प्लॉट २००० चौ. फूट, ५ एकर शेती',
+    'राम निवास गौतम',
+    'पता नहीं',
+    'Clerk, Teachers Credit Society',
     'Deoli, near Wardha',
     'Hospital ward boy',
     'Vilas, Nashik Road',
