@@ -139,8 +139,9 @@ test('Enter moves on through the boxes of the next field', async ({ app, page })
 });
 
 test("Enter in a section's last field opens the next section", async ({ app }) => {
-  await app.getElement('field-expectations').press('Enter');
-  await expect(app.getElement('field-education')).toBeFocused();
+  await app.pressButtons('section-education');
+  await app.getElement('field-workLocation').press('Enter');
+  await expect(app.getElement('field-father')).toBeFocused();
 });
 
 test('Enter skips a hidden field', async ({ app }) => {

@@ -45,6 +45,9 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
   );
   const focusFieldId = useAppSelector(({ form }) => fieldIds.find((id) => id === form.focusFieldId) ?? null);
   if (focusFieldId !== null && !isExpanded) setIsExpanded(true);
+  // The row stays pinned after the request ends, or it would unmount before the scroll reaches it.
+  const [pinnedFieldId, setPinnedFieldId] = useState(focusFieldId);
+  if (focusFieldId !== null && focusFieldId !== pinnedFieldId) setPinnedFieldId(focusFieldId);
 
   function toggleSection(): void {
     isScrollPending.current = !isExpanded;
@@ -72,7 +75,7 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
       />
       {isExpanded && (
         <>
-          <SortableList ids={fieldIds} pinnedId={focusFieldId} renderRow={renderRow} onMove={moveField} />
+          <SortableList ids={fieldIds} pinnedId={pinnedFieldId} renderRow={renderRow} onMove={moveField} />
           <Block>
             <Button
               testID={`add-field-${section}`}
