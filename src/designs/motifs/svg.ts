@@ -29,7 +29,8 @@ type Attributes = Record<string, string | number | undefined>;
 const UNTRANSFORMED_ELEMENT = /^<(?![^>]* transform=)[^>]*\/>$/;
 
 export function formatNumber(value: number, decimalCount = 2): string {
-  return String(Number(value.toFixed(decimalCount)));
+  const factor = 10 ** decimalCount;
+  return String(Math.round(value * factor) / factor);
 }
 
 export function joinMarkup(markup: Markup): string {
