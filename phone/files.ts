@@ -33,12 +33,8 @@ async function shareText(text: string): Promise<ShareResult> {
 
 async function saveFiles(outputFiles: readonly OutputFile[]): Promise<SaveResult> {
   assertFreeSpace(outputFiles.reduce((total, { bytes }) => total + bytes.byteLength, 0));
-  if (outputFiles.every(({ mimeType }) => mimeType === 'image/jpeg')) return saveToGallery(outputFiles);
-  if (Platform.OS === 'android') return saveToDirectory(outputFiles);
-
-  // iOS saves through the share sheet's "Save to Files", which resolves the same as cancelling.
-  for (const file of outputFiles) await shareFile(file);
-  return { kind: 'cancelled' };
+  const areJpegs = outputFiles.every(({ mimeType }) => mimeType === 'image/jpeg');
+  return areJpegs ? saveToGallery(outputFiles) : saveToDirectory(outputFiles);
 }
 
 async function openFile(maxBytes: number): Promise<OpenFileResult> {

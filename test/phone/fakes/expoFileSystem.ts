@@ -79,7 +79,9 @@ export class Directory extends Entry {
   static async pickDirectoryAsync(): Promise<Directory> {
     fakePhone.directoryPickerCount += 1;
     if (fakePhone.directoryPickerAnswer === 'cancel')
-      throw createCodedError('ERR_PICKER_CANCELLED', 'The file picker was cancelled by the user');
+      throw Platform.OS === 'ios'
+        ? createCodedError('ERR_FILE_PICKING_CANCELLED', 'File picking was cancelled by the user')
+        : createCodedError('ERR_PICKER_CANCELLED', 'The file picker was cancelled by the user');
     if (fakePhone.directoryPickerAnswer === 'fail')
       throw createCodedError('ERR_UNEXPECTED', 'No Activity found to handle Intent OPEN_DOCUMENT_TREE');
     fakePhone.disk.createDirectory(PICKED_DIRECTORY_URI);
@@ -100,11 +102,13 @@ export class Directory extends Entry {
     return fakePhone.disk.listFiles(this.uri).map((uri) => new File(uri));
   }
 
-  /** Numbers a name that is taken, as Android's document provider does. */
+  /** If `name` is taken, iOS throws and Android's document provider numbers it. */
   createFile(name: string): File {
     if (!fakePhone.isPickedDirectoryWritable)
       throw createCodedError('ERR_UNABLE_TO_CREATE', 'file could not be created');
     let file = new File(this, name);
+    if (file.exists && Platform.OS === 'ios')
+      throw createCodedError('ERR_FILE_ALREADY_EXISTS', `${file.uri} already exists`);
     for (let number = 1; file.exists; number += 1)
       file = new File(this, name.replace(/\.\w+$/, ` (${number})$&`));
     file.write('');

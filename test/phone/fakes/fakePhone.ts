@@ -11,7 +11,9 @@ export const GALLERY_ORIGINAL_URI = 'file:///storage/emulated/0/DCIM/Camera/orig
 /** Where the document that the user opens is stored. */
 export const USER_DOCUMENT_URI = 'content://com.android.providers.downloads.documents/document/7';
 export const PICKED_DIRECTORY_URI =
-  'content://com.android.externalstorage.documents/tree/primary%3ADocuments/document/primary%3ADocuments';
+  Platform.OS === 'ios'
+    ? 'file:///private/var/mobile/Containers/Shared/AppGroup/files/Documents'
+    : 'content://com.android.externalstorage.documents/tree/primary%3ADocuments/document/primary%3ADocuments';
 
 export interface NamedFile {
   name: string;

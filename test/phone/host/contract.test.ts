@@ -30,11 +30,7 @@ function createPhoneDriver(): HostDriver {
     },
     setOnline: async (isOnline) => fakePhone.setInternetReachable(isOnline),
     suspendApp: async () => fakePhone.setAppState('background'),
-    listDeliveredFiles: () => [
-      ...fakePhone.galleryFiles,
-      ...fakePhone.listPickedDirectoryFiles(),
-      ...fakePhone.sharedFiles.map(({ name, bytes }) => ({ name, bytes })),
-    ],
+    listDeliveredFiles: () => [...fakePhone.galleryFiles, ...fakePhone.listPickedDirectoryFiles()],
   };
 }
 

@@ -84,18 +84,42 @@ describe('saving to the gallery', () => {
   });
 });
 
-describeOn('android', 'saving to a directory', () => {
+describe('saving to a directory', () => {
+  test("resolves with the directory's name", async () => {
+    expect(await files.saveFiles([PDF_FILE])).toEqual(SAVED_IN_DOCUMENTS);
+  });
+
+  test('numbers a name that is taken', async () => {
+    for (let count = 0; count < 3; count += 1) await files.saveFiles([{ ...PDF_FILE, name: 'ॲड. ऋतुजा.pdf' }]);
+    const names = fakePhone.listPickedDirectoryFiles().map(({ name }) => name);
+    expect(names).toEqual(['ॲड. ऋतुजा.pdf', 'ॲड. ऋतुजा (1).pdf', 'ॲड. ऋतुजा (2).pdf']);
+  });
+
+  test('a cancelled picker resolves as cancelled', async () => {
+    fakePhone.directoryPickerAnswer = 'cancel';
+    expect(await files.saveFiles([PDF_FILE])).toEqual({ kind: 'cancelled' });
+  });
+
+  test('a failed picker resolves as unavailable', async () => {
+    fakePhone.directoryPickerAnswer = 'fail';
+    expect(await files.saveFiles([PDF_FILE])).toEqual({ kind: 'unavailable' });
+  });
+});
+
+describeOn('ios', 'saving to a directory on iOS', () => {
+  test('asks for the directory each time', async () => {
+    await files.saveFiles([PDF_FILE]);
+    await files.saveFiles([PDF_FILE]);
+    expect(fakePhone.directoryPickerCount).toBe(2);
+  });
+});
+
+describeOn('android', 'saving to a directory on Android', () => {
   test('asks for the directory once', async () => {
     expect(await files.saveFiles([PDF_FILE])).toEqual(SAVED_IN_DOCUMENTS);
     await files.clearCache();
     expect(await files.saveFiles([PDF_FILE])).toEqual(SAVED_IN_DOCUMENTS);
     expect(fakePhone.directoryPickerCount).toBe(1);
-  });
-
-  test('never overwrites an earlier file', async () => {
-    await files.saveFiles([PDF_FILE]);
-    await files.saveFiles([PDF_FILE]);
-    expect(fakePhone.listPickedDirectoryFiles()).toHaveLength(2);
   });
 
   test('asks again after the directory is deleted', async () => {
@@ -128,23 +152,6 @@ describeOn('android', 'saving to a directory', () => {
       await expect(files.saveFiles([PDF_FILE])).rejects.toThrow();
       expect(fakePhone.listPickedDirectoryFiles()).toHaveLength(1);
     });
-  });
-
-  test('a cancelled picker resolves as cancelled', async () => {
-    fakePhone.directoryPickerAnswer = 'cancel';
-    expect(await files.saveFiles([PDF_FILE])).toEqual({ kind: 'cancelled' });
-  });
-
-  test('a failed picker resolves as unavailable', async () => {
-    fakePhone.directoryPickerAnswer = 'fail';
-    expect(await files.saveFiles([PDF_FILE])).toEqual({ kind: 'unavailable' });
-  });
-});
-
-describeOn('ios', 'saving a document', () => {
-  test('opens the share sheet and never reports "saved"', async () => {
-    expect(await files.saveFiles([PDF_FILE])).toEqual({ kind: 'cancelled' });
-    expect(fakePhone.sharedFiles).toHaveLength(1);
   });
 });
 
