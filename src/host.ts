@@ -86,7 +86,7 @@ export type ShareResult = 'opened' | 'unavailable';
 export type OpenFileResult = { kind: 'opened'; bytes: Uint8Array } | { kind: 'cancelled' | 'too-large' };
 
 export interface FileExchange {
-  /** Saves files of one type: on a phone JPEGs to the gallery, others to a remembered directory. */
+  /** Saves files of one type: on a phone JPEGs to the gallery, others to a picked directory. */
   saveFiles(files: readonly OutputFile[]): Promise<SaveResult>;
   shareFile(file: OutputFile): Promise<ShareResult>;
   shareText(text: string): Promise<ShareResult>;

@@ -183,6 +183,26 @@ test.describe('fitting', () => {
     expect(short.bodySizePt).toBeGreaterThan(typical.bodySizePt);
   });
 
+  for (const designId of ['maitri', 'neelam']) {
+    test(`sets ${COMMON_ROW_COUNT} rows at 15 pt or more in ${designId}`, async ({ sheet }) => {
+      const content = await createSampleContent({ rowCount: COMMON_ROW_COUNT });
+      const { bodySizePt } = await expectFaultlessFit(sheet, content, getDesign(designId));
+      expect(bodySizePt).toBeGreaterThanOrEqual(15);
+    });
+  }
+
+  test('keeps a one-line row of a short column under three lines tall', async ({ sheet }) => {
+    const content = await createSampleContent();
+    const sections = content.sections
+      .slice(0, 2)
+      .map((section, index) => (index === 0 ? section : { ...section, rows: section.rows.slice(0, 1) }));
+    await fitPages(sheet, { content: { ...content, sections }, design: getDesign('paithani') });
+    const heightInLines = await sheet
+      .locator('.half + .half .row')
+      .evaluate((row) => row.clientHeight / parseFloat(getComputedStyle(row).lineHeight));
+    expect(heightInLines).toBeLessThan(3);
+  });
+
   test('shrinks to 9 pt before it adds a page', async ({ sheet }) => {
     const reports: FitReport[] = [];
     for (let rowCount = TYPICAL_ROW_COUNT; rowCount <= TWO_PAGE_ROW_COUNT; rowCount++) {

@@ -16,7 +16,7 @@ export function WordDialog({
 }): ReactElement {
   const translate = useTranslate();
 
-  // iOS saves through a share sheet, which it does not present while a modal is closing.
+  // iOS saves through a directory picker, which it does not present while a modal is closing.
   const selectFormat = (format: WordFormat): Promise<void> => onSelect(format).then(onClose);
 
   return (

@@ -1,5 +1,4 @@
 // Reads what the app produced: the page in the preview's WebView, and the exported files.
-import { Platform } from 'react-native';
 import { callChromium } from '../chromium/client';
 import { fakePhone, type NamedFile } from '../fakes/fakePhone';
 import { findElement } from './gestures';
@@ -23,9 +22,8 @@ export async function getPreviewPictureBox(dataUri: string) {
   return callChromium('getPictureBox', await findPreviewId(), dataUri);
 }
 
-/** Android saves a document to the picked directory, and iOS through the share sheet. */
 export function listSavedFiles(): NamedFile[] {
-  return Platform.OS === 'android' ? fakePhone.listPickedDirectoryFiles() : fakePhone.sharedFiles;
+  return fakePhone.listPickedDirectoryFiles();
 }
 
 async function readFirstPdf(listFiles: () => NamedFile[]) {
