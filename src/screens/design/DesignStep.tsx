@@ -8,10 +8,10 @@ import { COLUMN_STYLE } from '../../ui/Screen';
 import { useTranslate } from '../../ui/translation';
 import { useEditor } from '../editor/editorContext';
 import { PageFailureNotice } from '../editor/PageFailureNotice';
-import type { EditorTab } from '../shared/paths';
+import { useIsSettledOnDesign } from '../editor/useIsSettledOnDesign';
 import { DesignTile } from './DesignTile';
 import { useThumbnails } from './useThumbnails';
-import { useVisibleRange, type IndexRange } from './useVisibleRange';
+import { useVisibleRange } from './useVisibleRange';
 
 const FILTERS = ['all', ...DESIGN_CATEGORIES] as const;
 type Filter = (typeof FILTERS)[number];
@@ -20,13 +20,6 @@ const COLUMN_COUNT = 2;
 const FIRST_SCREEN_RANGE = { start: 0, end: 4 };
 /** Thumbnails rendered beyond the last visible one, ready for the next scroll. */
 const PREFETCH_COUNT = 4;
-
-function listRequestedDesigns(designs: Design[], visibleRange: IndexRange | null, tab: EditorTab): Design[] {
-  // In a browser the sheet shares the app's thread, so drawing during a scroll would drop frames.
-  if (!visibleRange) return [];
-  if (tab === 'header') return designs.slice(visibleRange.start, visibleRange.end);
-  return tab === 'design' ? designs.slice(visibleRange.start, visibleRange.end + PREFETCH_COUNT) : [];
-}
 
 export function DesignStep(): ReactElement {
   const translate = useTranslate();
@@ -37,7 +30,12 @@ export function DesignStep(): ReactElement {
     [filter],
   );
   const { visibleRange, listProps } = useVisibleRange(FIRST_SCREEN_RANGE);
-  const thumbnails = useThumbnails(listRequestedDesigns(designs, visibleRange, tab));
+  const prefetchCount = useIsSettledOnDesign() ? PREFETCH_COUNT : 0;
+  // In a browser the sheet shares the app's thread, so nothing is drawn during a scroll.
+  const isDrawing = visibleRange !== null && (tab === 'design' || tab === 'header');
+  const thumbnails = useThumbnails(
+    isDrawing ? designs.slice(visibleRange.start, visibleRange.end + prefetchCount) : [],
+  );
   const [hasDrawnFirstScreen, setHasDrawnFirstScreen] = useState(false);
   if (!hasDrawnFirstScreen && Object.keys(thumbnails.dataUris).length >= FIRST_SCREEN_RANGE.end) {
     setHasDrawnFirstScreen(true);

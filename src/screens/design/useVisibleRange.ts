@@ -6,7 +6,7 @@ const SCROLL_EVENT_INTERVAL_MS = 100;
 const SCROLL_END_DELAY_MS = 150;
 
 /** `end` is exclusive. */
-export interface IndexRange {
+interface IndexRange {
   start: number;
   end: number;
 }

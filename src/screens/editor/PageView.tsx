@@ -8,9 +8,10 @@ import { useTranslate } from '../../ui/translation';
 import { useAsyncValue } from '../shared/useAsyncValue';
 import { useEditor, useInputLoader } from './editorContext';
 import { PageFailureNotice } from './PageFailureNotice';
+import { useIsSettledOnDesign } from './useIsSettledOnDesign';
 
 interface Props {
-  /** A hidden sheet shows no pages, and still renders thumbnails and files. */
+  /** A hidden sheet still renders thumbnails and files. */
   isVisible: boolean;
   /** The sheet's view. */
   children: ReactNode;
@@ -22,16 +23,19 @@ export function PageView({ isVisible, children }: Props): ReactElement {
   const colors = useColors();
   const { sheet } = useEditor();
   const loadInput = useInputLoader();
+  // The next press in the gallery opens Preview, so the pages are drawn ahead.
+  const needsPages = useIsSettledOnDesign() || isVisible;
   const updatePages = useCallback(async () => {
-    if (isVisible) return sheet.showPages(await loadInput());
-    await sheet.clearPages();
-  }, [isVisible, loadInput, sheet]);
-  const { value, hasFailed, retry } = useAsyncValue(updatePages);
+    // Outdated pages must not appear when the view does.
+    if (!isVisible) await sheet.clearPages();
+    return needsPages ? sheet.showPages(await loadInput()) : undefined;
+  }, [isVisible, loadInput, needsPages, sheet]);
+  const { value, isLoading, hasFailed, retry } = useAsyncValue(updatePages);
   const fit = isVisible ? value : undefined;
 
   return (
     <View
-      testID={fit && 'page-shown'}
+      testID={fit && !isLoading ? 'page-shown' : undefined}
       aria-hidden={!isVisible}
       // Flattening either view would move the WebView to another native parent.
       collapsable={false}
@@ -42,8 +46,9 @@ export function PageView({ isVisible, children }: Props): ReactElement {
         <Notice testID="page-count" message={translate(PREVIEW.pageCount, { count: fit.pageCount })} />
       )}
       <View collapsable={false} style={styles.fill}>
+        {/* The sheet is transparent until it has pages, which then cover the spinner. */}
+        {isVisible && isLoading && <LoadingOverlay />}
         {children}
-        {isVisible && !fit && !hasFailed && <LoadingOverlay />}
       </View>
     </View>
   );

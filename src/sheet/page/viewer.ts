@@ -76,6 +76,7 @@ export function zoomBy(
 }
 
 export function showPages(pages: HTMLElement[], content: DocumentInfo): void {
+  if (raster?.pages === pages) return;
   document.documentElement.lang = content.language;
   document.title = `${getDocumentTitle(content)} (A4)`;
   viewer.tabIndex = 0;
