@@ -1,4 +1,4 @@
-import { configureStore, createListenerMiddleware, type Middleware, type Store } from '@reduxjs/toolkit';
+import { configureStore, type Middleware, type Store } from '@reduxjs/toolkit';
 import { biodataEdited, recordsRead } from './biodatasSlice';
 import { refreshBiodata } from './loading';
 import { rootReducer } from './rootReducer';
@@ -11,18 +11,16 @@ export const AUTOSAVE_DELAY_MS = 1_000;
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-function createAutosaveMiddleware(): Middleware {
-  const listeners = createListenerMiddleware<RootState, AppDispatch>();
-  listeners.startListening({
-    predicate: (action, state) =>
-      (biodataEdited.match(action) || recordsRead.match(action)) && selectUnsavedIds(state).length > 0,
-    async effect(_action, { cancelActiveListeners, delay, dispatch }) {
-      cancelActiveListeners();
-      await delay(AUTOSAVE_DELAY_MS);
-      await dispatch(flushEdits());
-    },
-  });
-  return listeners.middleware;
+function createAutosaveMiddleware(): Middleware<object, RootState, AppDispatch> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return (store) => (next) => (action) => {
+    const result = next(action);
+    if ((biodataEdited.match(action) || recordsRead.match(action)) && selectUnsavedIds(store.getState()).length > 0) {
+      clearTimeout(timer);
+      timer = setTimeout(() => store.dispatch(flushEdits()), AUTOSAVE_DELAY_MS);
+    }
+    return result;
+  };
 }
 
 /** Returns an empty store. Dispatch `initializeStore` to load it. */

@@ -41,6 +41,10 @@
       ul[role='list'] {
         display: block;
       }
+      /* A keystroke then repaints its own row alone. */
+      li[role='listitem'] {
+        contain: content;
+      }
       /* The splash screen, until React renders. */
       #root:empty {
         background: #00594f url('/generated/icon-192.png') center / 96px no-repeat;

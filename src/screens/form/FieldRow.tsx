@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFieldLabel, replaceContent } from '../../biodata/fields';
 import { validateField } from '../../biodata/validation';
+import type { Language } from '../../i18n/language';
 import { FIELD_HINTS, FORM } from '../../i18n/messages/form';
 import { fieldChanged } from '../../store/edits';
 import { selectField } from '../../store/selectors';
@@ -13,7 +14,7 @@ import { GUTTER, useColors } from '../../ui/theme';
 import { useTranslate } from '../../ui/translation';
 import { FieldInput } from '../inputs/FieldInput';
 import { useAppSelector } from '../shared/appContext';
-import { useBiodata, useBiodataId, useEditDispatch } from '../shared/BiodataScope';
+import { useBiodataId, useEditDispatch } from '../shared/BiodataScope';
 import { getToday } from '../shared/today';
 import { FieldHeader } from './FieldHeader';
 import { FieldProblem } from './FieldProblem';
@@ -34,15 +35,20 @@ const TypingHelpLink = memo(function TypingHelpLink(): ReactElement {
   );
 });
 
+interface Props {
+  fieldId: string;
+  language: Language;
+  /** Whether the field's problem is shown. */
+  isValidated: boolean;
+}
+
 /** Subscribes to its own field, so that a keystroke renders this row alone. */
-export const FieldRow = memo(function FieldRow({ fieldId }: { fieldId: string }): ReactElement | null {
+export const FieldRow = memo(function FieldRow({ fieldId, language, isValidated }: Props): ReactElement | null {
   const translate = useTranslate();
   const colors = useColors();
   const biodataId = useBiodataId();
   const dispatchEdit = useEditDispatch();
-  const language = useBiodata((biodata) => biodata.language);
   const field = useAppSelector((state) => selectField(state, biodataId, fieldId));
-  const isValidated = useAppSelector((state) => state.form.validatedBiodataId === biodataId);
   const { rowRef, inputRef } = useFocusRequest(fieldId);
   const focusNextField = useNextFieldFocus(fieldId);
   if (!field) return null;

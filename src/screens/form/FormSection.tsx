@@ -14,13 +14,9 @@ import { useScroller } from '../../ui/sortable/DragScrollView';
 import { SortableList } from '../../ui/sortable/SortableList';
 import { useTranslate } from '../../ui/translation';
 import { useAppSelector } from '../shared/appContext';
-import { useBiodata, useEditDispatch } from '../shared/BiodataScope';
+import { useBiodata, useBiodataId, useEditDispatch } from '../shared/BiodataScope';
 import { AddFieldDialog } from './AddFieldDialog';
 import { FieldRow } from './FieldRow';
-
-function renderRow(fieldId: string): ReactElement {
-  return <FieldRow fieldId={fieldId} />;
-}
 
 export const FormSection = memo(function FormSection({ section }: { section: Section }): ReactElement {
   const translate = useTranslate();
@@ -48,6 +44,13 @@ export const FormSection = memo(function FormSection({ section }: { section: Sec
   // The row stays pinned after the request ends, or it would unmount before the scroll reaches it.
   const [pinnedFieldId, setPinnedFieldId] = useState(focusFieldId);
   if (focusFieldId !== null && focusFieldId !== pinnedFieldId) setPinnedFieldId(focusFieldId);
+
+  const biodataId = useBiodataId();
+  const isValidated = useAppSelector(({ form }) => form.validatedBiodataId === biodataId);
+  const renderRow = useCallback(
+    (fieldId: string) => <FieldRow fieldId={fieldId} language={language} isValidated={isValidated} />,
+    [isValidated, language],
+  );
 
   function toggleSection(): void {
     isScrollPending.current = !isExpanded;

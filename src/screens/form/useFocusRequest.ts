@@ -14,13 +14,12 @@ export function useFocusRequest(fieldId: string): {
 } {
   const dispatch = useAppDispatch();
   const { scrollToView } = useScroller();
-  const isRequested = useAppSelector((state) => state.form.focusFieldId === fieldId);
-  const isImmediate = useAppSelector((state) => isRequested && state.form.isFocusImmediate);
+  const request = useAppSelector(({ form }) => (form.focusFieldId === fieldId ? form : null));
   const rowRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
-    if (!isRequested) return;
+    if (!request) return;
     function focusRow(): void {
       // A picker has no input, and the keyboard would cover it.
       if (inputRef.current) inputRef.current.focus();
@@ -28,10 +27,10 @@ export function useFocusRequest(fieldId: string): {
       if (rowRef.current) scrollToView(rowRef.current);
       dispatch(fieldFocused());
     }
-    if (isImmediate) return focusRow();
+    if (request.isFocusImmediate) return focusRow();
     const timer = setTimeout(focusRow, FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, isImmediate, isRequested, scrollToView]);
+  }, [dispatch, request, scrollToView]);
 
   return { rowRef, inputRef };
 }
