@@ -97,8 +97,8 @@ export interface FileExchange {
 }
 
 export interface Printer {
-  /** Starts loading the code that `createPdf` needs, where there is any. Never rejects. */
-  preparePdf?(): Promise<void>;
+  /** Loads the code and fonts that `createPdf` needs, where there are any. Never rejects. */
+  preparePdf?(designId: string): Promise<void>;
   createPdf(sheet: Sheet, input: SheetInput): Promise<Uint8Array>;
   /** Opens the system's print dialog. Cancelling resolves normally. */
   printPages(sheet: Sheet, input: SheetInput): Promise<void>;

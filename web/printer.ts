@@ -1,3 +1,5 @@
+import { getDesign } from '../src/designs/catalogue';
+import { listFaces } from '../src/designs/fonts';
 import type { Printer } from '../src/host';
 
 let printFrame: HTMLIFrameElement | undefined;
@@ -21,11 +23,12 @@ async function printHtml(html: string): Promise<void> {
 }
 
 export const printer: Printer = {
-  async preparePdf() {
+  async preparePdf(designId) {
     try {
-      await import('./pdf');
+      const { parseFaces } = await import('./pdf');
+      await parseFaces(listFaces(getDesign(designId).fonts));
     } catch {
-      // createPdf repeats the import, and reports a failure.
+      // createPdf repeats this work, and reports a failure.
     }
   },
 

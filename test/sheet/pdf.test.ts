@@ -71,7 +71,7 @@ test('preparing resolves when the PDF code cannot be loaded', async ({ page }) =
   await page.route('**/pdf-*.js', (route) => route.abort());
   const failedRequest = page.waitForEvent('requestfailed');
 
-  const preparation = page.evaluate(() => window.sheetHarness.printer.preparePdf?.());
+  const preparation = page.evaluate(() => window.sheetHarness.printer.preparePdf?.('paithani'));
 
   await failedRequest;
   await expect(preparation).resolves.toBeUndefined();

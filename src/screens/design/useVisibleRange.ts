@@ -33,10 +33,10 @@ export function useVisibleRange(initialRange: IndexRange): VisibleRange {
     [publishRange],
   );
 
-  function onScroll(): void {
+  const onScroll = useCallback(() => {
     setVisibleRange(null);
     publishRange();
-  }
+  }, [publishRange]);
 
   return {
     visibleRange,

@@ -51,7 +51,7 @@ export function EditorPanes({ tab, children }: { tab: EditorTab; children: React
           {isSheetMounted && <PageView isVisible={isPageVisible}>{sheetView}</PageView>}
         </View>
         <View style={isWide ? styles.sidePane : !isPageVisible && styles.fill}>
-          {children}
+          <View style={isWide || !isPageVisible ? styles.fill : styles.collapsed}>{children}</View>
           {isStep(tab) ? (
             <NextBar step={tab} />
           ) : (
@@ -65,6 +65,7 @@ export function EditorPanes({ tab, children }: { tab: EditorTab; children: React
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  collapsed: { height: 0 },
   widePanes: { flexDirection: 'row-reverse' },
   sidePane: { width: '55%', maxWidth: 460 },
 });

@@ -9,10 +9,14 @@ import { showToast } from '../../ui/toast';
 import { useTranslate } from '../../ui/translation';
 import { useEditor, useInputLoader } from '../editor/editorContext';
 import { useAppDispatch, useHost } from '../shared/appContext';
+import { useBiodata } from '../shared/BiodataScope';
 import { useAsyncValue } from '../shared/useAsyncValue';
 import { useFileDelivery } from '../shared/useFileDelivery';
 import { useTaskRunner } from '../shared/useTaskRunner';
 import { useOmissions } from './useOmissions';
+
+/** Lets the pages appear first. */
+const PREPARE_PDF_DELAY_MS = 1_000;
 
 /** One export runs at a time, and none rejects. */
 export interface Exporter {
@@ -38,10 +42,13 @@ export function useExporter(isSharing: boolean): Exporter {
   const hasOmissions = useOmissions().length > 0 && isSharing;
   const fit = useAsyncValue(useCallback(async () => sheet.fitPages(await loadInput()), [loadInput, sheet]));
 
-  const isFitted = fit.value !== undefined;
+  const isIdle = fit.value !== undefined && runningTask === null;
+  const designId = useBiodata((biodata) => biodata.designId);
   useEffect(() => {
-    if (isFitted) void printer.preparePdf?.();
-  }, [isFitted, printer]);
+    if (!isIdle) return;
+    const timer = setTimeout(() => printer.preparePdf?.(designId), PREPARE_PDF_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [designId, isIdle, printer]);
 
   async function renderFiles(format: FileFormat): Promise<OutputFile[]> {
     const baseName = buildBaseName(biodataDocument.name, biodataDocument.language, { hasOmissions });
