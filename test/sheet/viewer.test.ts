@@ -75,6 +75,15 @@ test('zooming in replaces the raster frame with a vector one', async ({ page, sh
   await expect(locateFirstPage(page).locator('.frame')).toHaveAttribute('src', /^data:image\/svg/);
 });
 
+test('pages shown after clearPages start at zoom 1', async ({ page, sheet }) => {
+  await sheet.zoomBy(2);
+  await sheet.clearPages();
+
+  await sheet.showPages(await createSampleInput({ rowCount: 60 }));
+
+  expect(await measureZoom(page)).toBeCloseTo(1, 1);
+});
+
 test('the keyboard scrolls to the last page', async ({ page }) => {
   await page.keyboard.press('Tab');
   await page.keyboard.press('End');

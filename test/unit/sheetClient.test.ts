@@ -158,6 +158,19 @@ test('a restarted page shows the last pages again', async () => {
   expect(pages[1]!.requests).toEqual(page.requests);
 });
 
+test('a restarted page does not show pages that were cleared', async () => {
+  const { sheet, page, pages } = await mountReadyClient();
+  void sheet.showPages(INPUT);
+  await page.postMessage({ kind: 'result', requestId: 0, result: FIT });
+  void sheet.clearPages();
+  await page.postMessage({ kind: 'result', requestId: 1, result: null });
+
+  page.terminate();
+  await pages[1]!.postMessage({ kind: 'ready' });
+
+  expect(pages[1]!.requests).toEqual([]);
+});
+
 test('a page that keeps crashing is restarted again only by a call', () => {
   const { sheet, pages } = mountClient();
   for (let crashCount = 0; crashCount < 10; crashCount++) pages.at(-1)!.terminate();
