@@ -52,6 +52,15 @@ const zones = [
   })),
 ];
 
+const REACT_FREE_FILES = [
+  '{art,scripts,test}/**/*.{js,ts}',
+  'src/{biodata,designs,export,i18n,monitoring,paste,romanize,store,studio}/**/*.ts',
+];
+
+const reactRuleNames = expoConfig
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith('react'));
+
 function forbidPackages(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -60,6 +69,10 @@ module.exports = [
   { ignores: ['**/dist/', '**/dist-test/', '**/generated/', '**/.expo/', 'output/', 'server/'] },
   ...expoConfig,
   { rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  // This rule parses every imported package, to find the errors that tsc finds.
+  { rules: { 'import/namespace': 'off' } },
+  // React's rules analyse a file even if it has no component.
+  { files: REACT_FREE_FILES, rules: Object.fromEntries(reactRuleNames.map((name) => [name, 'off'])) },
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: ['test/**'],
