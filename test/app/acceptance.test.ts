@@ -3,10 +3,10 @@ import { formatDate, toLocalIsoDate } from '../../src/biodata/dates';
 import { toDocument } from '../../src/biodata/toDocument';
 import { DESIGNS } from '../../src/designs/catalogue';
 import { PORTRAIT_DATA_URIS } from '../../src/designs/generated/portraits';
+import { findPicture } from '../support/findPicture';
 import { readPdf } from '../support/readPdf';
 import { createSampleBiodata, SAMPLE_NAME } from '../support/sampleBiodata';
-import { expect, test } from './fixtures';
-import { findPicture } from './pictures';
+import { expect, test } from './sharedPage';
 
 const sample = createSampleBiodata();
 

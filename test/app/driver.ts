@@ -8,6 +8,14 @@ import { SAMPLE_PORTRAIT_PATH } from '../support/sampleBiodata';
 
 export type Driver = ReturnType<typeof createDriver>;
 
+/** For each file extension, the buttons that save such a file from Preview. */
+export const SAVE_TEST_IDS = {
+  pdf: ['save-pdf'],
+  jpg: ['save-jpg'],
+  docx: ['save-word', 'save-docx'],
+  doc: ['save-word', 'save-doc'],
+};
+
 /** Runs in the page: stores `entries` in one of the app's databases, and returns all of its keys. */
 async function accessStore([storeName, entries, jpegBase64]: [string, [string, string?][], string?]) {
   const request = indexedDB.open(`biodata-${storeName}`);
@@ -22,6 +30,13 @@ async function accessStore([storeName, entries, jpegBase64]: [string, [string, s
   return keysRequest.result;
 }
 
+/** Runs in the page. */
+async function deleteStoredData() {
+  localStorage.clear();
+  for (const { name } of await indexedDB.databases())
+    await new Promise((resolve) => (indexedDB.deleteDatabase(name!).onsuccess = resolve));
+}
+
 /** A user's gestures, and direct access to storage for arranging a test. */
 export function createDriver(page: Page, origin: string) {
   const getElement = (testId: string) => page.getByTestId(testId).filter({ visible: true });
@@ -30,12 +45,18 @@ export function createDriver(page: Page, origin: string) {
     for (const testId of testIds) await getElement(testId).click();
   }
 
+  /** Opens a document that has the app's origin and runs no script. */
+  async function openStaticDocument() {
+    const url = `${origin}/generated/favicon.png`;
+    if (page.url() !== url) await page.goto(url);
+  }
+
   async function seedStorage(
     biodatas: Biodata[],
     rawRecords: Record<string, string> = {},
     jpeg = readFileSync(SAMPLE_PORTRAIT_PATH),
   ) {
-    await page.goto(`${origin}/generated/favicon.png`);
+    await openStaticDocument();
     const records = biodatas.map((biodata) => [`biodata/${biodata.id}`, serializeBiodata(biodata)]);
     await page.evaluate(accessStore, ['records', [...records, ...Object.entries(rawRecords)]]);
     await page.evaluate(accessStore, [
@@ -59,6 +80,11 @@ export function createDriver(page: Page, origin: string) {
     /** The pages in the visible sheet. */
     sheetPages: getElement('page-shown').frameLocator('iframe').locator('.page').filter({ visible: true }),
     listPhotoFiles: () => page.evaluate(accessStore, ['photos', []]),
+
+    async clearStorage() {
+      await openStaticDocument();
+      await page.evaluate(deleteStoredData);
+    },
 
     async openApp(path = '/', ...biodatas: Biodata[]) {
       if (biodatas.length > 0) await seedStorage(biodatas);

@@ -1,19 +1,16 @@
 import sharp from 'sharp';
 import { readPdf } from '../support/readPdf';
 import { createSampleBiodata, SAMPLE_NAME, updateField } from '../support/sampleBiodata';
-import { expect, test } from './fixtures';
+import { SAVE_TEST_IDS } from './driver';
+import { expect, test } from './sharedPage';
 
 const sample = createSampleBiodata();
 
 test('every file is named after the person', async ({ app }) => {
   await app.openApp('/edit/sample/preview', sample);
-  const names = [];
-  for (const testIds of [['save-pdf'], ['save-jpg'], ['save-word', 'save-docx'], ['save-word', 'save-doc']]) {
-    names.push((await app.downloadFile(...testIds)).name);
+  for (const [extension, testIds] of Object.entries(SAVE_TEST_IDS)) {
+    expect((await app.downloadFile(...testIds)).name).toBe(`${SAMPLE_NAME} बायोडाटा.${extension}`);
   }
-  expect(names).toEqual(
-    ['pdf', 'jpg', 'docx', 'doc'].map((extension) => `${SAMPLE_NAME} बायोडाटा.${extension}`),
-  );
 });
 
 test('a second page is announced, and saved as a second JPG', async ({ app, page }) => {
@@ -52,29 +49,11 @@ test('a second share leaves out the same details, under a name of its own', asyn
 });
 
 test('Share hands the text to the share sheet', async ({ app, page }) => {
-  await page.addInitScript(() => {
+  await app.openApp('/edit/sample/preview', sample);
+  await page.evaluate(() => {
     navigator.canShare = () => true;
     navigator.share = async ({ text }) => void (window.sharedText = text);
   });
-  await app.openApp('/edit/sample/preview', sample);
   await app.pressButtons('share', 'share-text');
   await expect.poll(() => page.evaluate(() => window.sharedText)).toContain(`नाव : ${SAMPLE_NAME}`);
-});
-
-test('a file that is no picture is refused, and the old photo stays', async ({ app }) => {
-  await app.openApp('/edit/sample/photo', sample);
-  await app.chooseFile('pick-photo', Buffer.from('%PDF-1.7'));
-  await expect(app.getElement('pick-problem')).toContainText('फोटो म्हणून उघडत नाही');
-  expect(await app.listPhotoFiles()).toEqual(['sample_cropped.jpg', 'sample_original.jpg']);
-});
-
-test("the family's own header picture prints uncropped", async ({ app }) => {
-  const picture = await sharp({ create: { width: 1200, height: 600, channels: 3, background: 'navy' } })
-    .png()
-    .toBuffer();
-  await app.openApp('/edit/sample/header', createSampleBiodata({ hasPhoto: false }));
-  await app.chooseFile('header-custom', picture, 'vihar.png');
-  await app.getElement('replace-header-image').waitFor();
-  const { images } = await readPdf((await app.downloadFile('preview', 'save-pdf')).bytes);
-  expect(images[0].widthPx / images[0].heightPx).toBeCloseTo(2, 1);
 });

@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { serveDirectory } from '../support/serveDirectory';
 import { createDriver, type Driver } from './driver';
 
-export const TEST_BUILD_DIRECTORY = 'web/dist-test';
+const TEST_BUILD_DIRECTORY = 'web/dist-test';
 
 export const test = base.extend<{ app: Driver }, { origin: string }>({
   origin: [

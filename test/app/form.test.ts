@@ -1,5 +1,5 @@
 import { createSampleBiodata, SAMPLE_NAME } from '../support/sampleBiodata';
-import { expect, test } from './fixtures';
+import { expect, test } from './sharedPage';
 
 test.beforeEach(({ app }) => app.openApp('/edit/sample/form', createSampleBiodata()));
 

@@ -1,5 +1,5 @@
 import { createSampleBiodata } from '../support/sampleBiodata';
-import { expect, test } from './fixtures';
+import { expect, test } from './sharedPage';
 
 /** The last of the personal section's 55 rows. */
 const DISTANT_LABEL = 'नातेवाईक 196';

@@ -1,5 +1,6 @@
 import { DESIGNS } from '../../src/designs/catalogue';
 import { SAMPLE_NAME } from '../support/sampleBiodata';
+import { SAVE_TEST_IDS } from './driver';
 import { expect, test } from './fixtures';
 
 test.use({ serviceWorkers: 'allow' });
@@ -21,7 +22,7 @@ test('after one visit, every screen, design and export works offline', async ({ 
     await expect(app.getElement(`design-${id}`).getByTestId('thumbnail')).toBeVisible();
   }
   await app.pressButtons('tab-form', 'lang-en', 'english-copy', 'english-save');
-  for (const testIds of [['save-pdf'], ['save-jpg'], ['save-word', 'save-docx'], ['save-word', 'save-doc']]) {
+  for (const testIds of Object.values(SAVE_TEST_IDS)) {
     expect((await app.downloadFile(...testIds)).bytes.length).toBeGreaterThan(40_000);
   }
 });

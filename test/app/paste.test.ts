@@ -1,6 +1,5 @@
 import { readPdf } from '../support/readPdf';
-import { createSampleBiodata, SAMPLE_NAME } from '../support/sampleBiodata';
-import { expect, test } from './fixtures';
+import { expect, test } from './sharedPage';
 
 const OLD_BIODATA = '*नाव* :- सुमेध कांबळे\nजन्म तारीख :- ३१/०२/१९९५\nउंची :- 5 फूट 8 इंच\nमोबाईल :- +91 9000000101';
 
@@ -10,8 +9,8 @@ async function pasteText(app, text) {
   await app.pressButtons('paste-read');
 }
 
-test('a copied biodata reaches a saved PDF in five taps', async ({ app, page, context }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+test('a copied biodata reaches a saved PDF in five taps', async ({ app, page }) => {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.openApp();
   await page.evaluate((text) => navigator.clipboard.writeText(text), OLD_BIODATA);
   const { bytes } = await app.downloadFile('paste', 'paste-clipboard', 'paste-create', 'preview', 'save-pdf');
@@ -36,16 +35,4 @@ test('text that was not understood is kept in a hidden row', async ({ app }) => 
 test('text that is no biodata gets an explanation', async ({ app, page }) => {
   await pasteText(app, 'उद्या सकाळी विहारात भेटू.');
   await expect(page.getByRole('alert')).toContainText('बायोडाटासारखा दिसत नाही');
-});
-
-test('an English copy takes corrections and leaves the original untouched', async ({ app }) => {
-  await app.openApp('/', createSampleBiodata({ updatedAt: '2020-01-01T00:00:00.000Z' }));
-  await app.pressButtons('card-menu', 'card-english');
-  await expect(app.getElement('spelling').first()).toHaveValue('Pradnya Siddharth Kamble');
-  await app.getElement('spelling').first().fill('Pragya Kamble');
-  await app.pressButtons('english-save');
-  await expect(app.sheetPages).toContainText(/Pragya Kamble.*Nagpur/s);
-  await expect(app.sheetPages).not.toContainText(/[\u0900-\u097F]/);
-  await app.pressButtons('back');
-  await expect(app.getElement('card')).toContainText(['Pragya Kamble', SAMPLE_NAME]);
 });

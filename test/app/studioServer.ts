@@ -9,7 +9,7 @@ import path from 'node:path';
 /** The address in `build:test-web`. */
 export const STUDIO_URL = 'http://127.0.0.1:18791';
 
-/** Starts a throwaway Redis, and `npm run studio` with the real model. */
+/** Starts a temporary Redis, and `npm run studio` with the real model. */
 export async function startStudioServer(allowedOrigin: string) {
   const directory = mkdtempSync(path.join(tmpdir(), 'studio-'));
   const socketPath = path.join(directory, 'redis.sock');

@@ -7,7 +7,7 @@ async function openSecondTab(page: Page): Promise<Page> {
   return secondTab;
 }
 
-test("a tab hears another tab's writes and removals, and not its own", async ({ page }) => {
+test("a tab is notified of another tab's writes and removals, and not its own", async ({ page }) => {
   const secondTab = await openSecondTab(page);
   const changedKeys = await page.evaluateHandle(() => {
     const keys: string[] = [];

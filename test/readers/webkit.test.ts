@@ -3,12 +3,12 @@ import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { createInputWithValue } from '../support/sheetHarnessInputs';
 import { countDifferentPixels, MAX_DIFFERENT_PIXELS, MAX_JPEG_BYTES } from '../support/sheetHarnessPixels';
-import { withWebKitSheet } from './webkitSheet';
+import { runWithWebKitSheet } from './webkitSheet';
 
 test('the first JPG of a new WebKit process matches its preview', async () => {
   const input = await createInputWithValue(`शीतल TCSमध्ये ${'विद्यार्थ्यांसाठी'.repeat(9)}`);
 
-  await withWebKitSheet(async ({ sheet, capturePreview }) => {
+  await runWithWebKitSheet(async ({ sheet, capturePreview }) => {
     const jpeg = Buffer.from((await sheet.renderJpegs(input))[0]!);
     await sheet.showPages(input);
     const preview = await capturePreview();

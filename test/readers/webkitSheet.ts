@@ -7,12 +7,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { SHEET_HTML } from '../../src/sheet/generated/sheetHtml';
 import type { Sheet } from '../../src/sheet/sheet';
-import { requireBundled } from '../support/sheetHarnessBundle';
+import { createSheetClient } from '../support/sheetHarnessWebView';
 
-const { createSheetClient } = requireBundled<typeof import('../../src/sheet/client')>('src/sheet/client.ts');
 const POLL_INTERVAL_MS = 25;
 
-export interface WebKitSheet {
+interface WebKitSheet {
   sheet: Sheet;
   capturePreview(): Promise<Buffer>;
 }
@@ -40,8 +39,8 @@ async function runSession(driverUrl: string, task: (webKit: WebKitSheet) => Prom
     sendCommand(`${sessionUrl}/execute/sync`, { script, args });
   await sendCommand(`${sessionUrl}/window/rect`, { width: 1250, height: 1900 });
   await runScript(
-    `window.outbox = [];
-    window.ReactNativeWebView = { postMessage: (chunk) => outbox.push(chunk) };
+    `window.chunksToApp = [];
+    window.ReactNativeWebView = { postMessage: (chunk) => chunksToApp.push(chunk) };
     document.write(arguments[0]);
     document.close();`,
     SHEET_HTML,
@@ -49,16 +48,16 @@ async function runSession(driverUrl: string, task: (webKit: WebKitSheet) => Prom
 
   const client = createSheetClient();
   const connection = client.getConnection();
-  const inbox: string[] = [];
-  connection.setFrame({ postMessage: (chunk) => inbox.push(chunk) });
+  const chunksToPage: string[] = [];
+  connection.setFrame({ postMessage: (chunk) => chunksToPage.push(chunk) });
   let isRunning = true;
 
   async function relayMessages() {
     while (isRunning) {
       const chunks: string[] = await runScript(
         `for (const data of arguments) window.dispatchEvent(new MessageEvent('message', { data }));
-        return outbox.splice(0);`,
-        ...inbox.splice(0),
+        return chunksToApp.splice(0);`,
+        ...chunksToPage.splice(0),
       );
       chunks.forEach(connection.receiveChunk);
       await sleep(POLL_INTERVAL_MS);
@@ -84,7 +83,7 @@ async function runSession(driverUrl: string, task: (webKit: WebKitSheet) => Prom
   ]);
 }
 
-export async function withWebKitSheet(task: (webKit: WebKitSheet) => Promise<void>): Promise<void> {
+export async function runWithWebKitSheet(task: (webKit: WebKitSheet) => Promise<void>): Promise<void> {
   const port = await findFreePort();
   const driverArguments = [
     '--auto-servernum',

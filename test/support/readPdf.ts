@@ -17,15 +17,12 @@ export interface PdfImage {
   widthPx: number;
   heightPx: number;
   dpi: number;
-  /** From the top of the page to the top of the image. */
-  topMm: number;
 }
 
 export interface PdfContent {
   /** Rounded, so A4 is `[210, 297]`. */
   pageSizesMm: [width: number, height: number][];
   /** In typing order, with each run of white space as one space. */
-  pageTexts: string[];
   text: string;
   /** The raster images of all pages, in painting order. */
   images: PdfImage[];
@@ -67,17 +64,17 @@ function listActualTexts(bytes: Uint8Array): string[] {
 /** Consumes one of `actualTexts` for each span of `page`. A gap before a text object becomes a space. */
 async function readText(page: PDFPageProxy, actualTexts: string[]): Promise<string> {
   const { fnArray, argsArray } = await page.getOperatorList();
-  const pen = { x: 0, y: 0, lineX: 0, scale: 1, fontSize: 1 };
+  const cursor = { x: 0, y: 0, lineX: 0, scale: 1, fontSize: 1 };
   let text = '';
   let isInSpan = false;
   for (const [index, operator] of fnArray.entries()) {
     const args = argsArray[index];
-    if (operator === OPS.setFont) pen.fontSize = args[1];
-    if (operator === OPS.moveText) pen.x = pen.lineX += args[0] * pen.scale;
+    if (operator === OPS.setFont) cursor.fontSize = args[1];
+    if (operator === OPS.moveText) cursor.x = cursor.lineX += args[0] * cursor.scale;
     if (operator === OPS.setTextMatrix) {
       const [scale, , , , x, y] = args;
-      if (Math.hypot(x - pen.x, y - pen.y) > MIN_WORD_GAP_EM * pen.fontSize * scale) text += ' ';
-      Object.assign(pen, { x, y, lineX: x, scale });
+      if (Math.hypot(x - cursor.x, y - cursor.y) > MIN_WORD_GAP_EM * cursor.fontSize * scale) text += ' ';
+      Object.assign(cursor, { x, y, lineX: x, scale });
     }
     if (operator === OPS.beginMarkedContentProps) isInSpan = args[0] === 'Span';
     if (operator === OPS.endMarkedContent && isInSpan) {
@@ -87,7 +84,7 @@ async function readText(page: PDFPageProxy, actualTexts: string[]): Promise<stri
     if (operator === OPS.showText) {
       for (const glyph of args[0] as (number | { unicode: string; width: number })[]) {
         const advance = typeof glyph === 'number' ? -glyph : glyph.width;
-        pen.x += (advance * pen.fontSize * pen.scale) / 1000;
+        cursor.x += (advance * cursor.fontSize * cursor.scale) / 1000;
         if (typeof glyph !== 'number' && !isInSpan) text += glyph.unicode;
       }
     }
@@ -106,17 +103,8 @@ async function readImages(page: PDFPageProxy): Promise<PdfImage[]> {
     if (operator === OPS.transform) matrix = Util.transform(matrix, argsArray[index]);
     if (operator === OPS.paintImageXObject) {
       const [, widthPx, heightPx] = argsArray[index];
-      const [left, top, right] = Util.getAxialAlignedBoundingBox([0, 0, 1, 1], matrix) as [
-        number,
-        number,
-        number,
-      ];
-      images.push({
-        widthPx,
-        heightPx,
-        dpi: Math.round((widthPx * POINTS_PER_INCH) / (right - left)),
-        topMm: toMm(top),
-      });
+      const [left, , right] = Util.getAxialAlignedBoundingBox([0, 0, 1, 1], matrix);
+      images.push({ widthPx, heightPx, dpi: Math.round((widthPx * POINTS_PER_INCH) / (right! - left!)) });
     }
   }
   return images;
@@ -150,7 +138,6 @@ export async function readPdf(bytes: Uint8Array): Promise<PdfContent> {
     pageSizesMm: pages
       .map((page) => page.getViewport({ scale: 1 }))
       .map(({ width, height }) => [toMm(width), toMm(height)]),
-    pageTexts,
     text: pageTexts.join(' '),
     images: (await Promise.all(pages.map(readImages))).flat(),
     metadata: await readMetadata(pdf),

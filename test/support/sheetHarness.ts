@@ -45,7 +45,6 @@ export async function openSheet(page: Page) {
     zoomBy: (factor: number) => page.evaluate((arg) => window.sheetHarness.sheet.zoomBy(arg), factor),
     freezeHtml: (input: SheetInput) =>
       page.evaluate((arg) => window.sheetHarness.sheet.freezeHtml(arg), input),
-    readScene: (input: SheetInput) => page.evaluate((arg) => window.sheetHarness.sheet.readScene(arg), input),
     renderThumbnail: (...args: [input: SheetInput, widthPx: number]) =>
       page.evaluate((arg) => window.sheetHarness.sheet.renderThumbnail(...arg), args),
     async renderJpegs(input: SheetInput) {

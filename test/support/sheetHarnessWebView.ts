@@ -2,34 +2,30 @@
 import type { Browser, Page } from '@playwright/test';
 import { SHEET_HTML } from '../../src/sheet/generated/sheetHtml';
 import { requireBundled } from './sheetHarnessBundle';
+import { dispatchPageMessage, WEB_VIEW_OPTIONS } from './webViewPage';
 
-const { createSheetClient } = requireBundled<typeof import('../../src/sheet/client')>('src/sheet/client.ts');
+export const { createSheetClient } =
+  requireBundled<typeof import('../../src/sheet/client')>('src/sheet/client.ts');
 
 export type Platform = 'android' | 'ios';
-/** Calls `deliver` at once, later or never. */
+/** Calls `deliver` immediately, later or never. */
 type Transport = (chunk: string, deliver: () => void) => void;
 
 export function openWebViewSheet(browser: Browser, platform: Platform) {
   const client = createSheetClient();
-  const deliverAtOnce: Transport = (_chunk, deliver) => deliver();
-  const bridge = { toPage: deliverAtOnce, toApp: deliverAtOnce };
+  const deliverImmediately: Transport = (_chunk, deliver) => deliver();
+  const bridge = { toPage: deliverImmediately, toApp: deliverImmediately };
   const chunks: string[] = [];
   const pages: Promise<Page>[] = [];
 
   async function mountWebView(): Promise<Page> {
     const connection = client.getConnection();
-    const page = await browser.newPage({
-      viewport: { width: 360, height: 640 },
-      isMobile: true,
-      offline: true,
-    });
+    const page = await browser.newPage(WEB_VIEW_OPTIONS);
     const target = platform === 'android' ? 'document' : 'window';
     connection.setFrame({
       postMessage(chunk) {
         chunks.push(chunk);
-        const script = `${target}.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data: chunk })}))`;
-        // A terminated WebView drops messages silently.
-        bridge.toPage(chunk, () => void page.evaluate(script).catch(() => undefined));
+        bridge.toPage(chunk, () => void dispatchPageMessage(page, target, chunk));
       },
     });
     await page.exposeFunction('postToApp', (chunk: string) => {
@@ -51,7 +47,7 @@ export function openWebViewSheet(browser: Browser, platform: Platform) {
     /** Every chunk that was posted, in either direction. */
     chunks,
     getPage: () => pages.at(-1)!,
-    restoreBridge: () => Object.assign(bridge, { toPage: deliverAtOnce, toApp: deliverAtOnce }),
+    restoreBridge: () => Object.assign(bridge, { toPage: deliverImmediately, toApp: deliverImmediately }),
     async close() {
       unmount();
       for (const page of await Promise.all(pages)) await page.close();

@@ -1,14 +1,11 @@
 // What the tests ask of Chromium. It runs in the child process (worker.ts).
 import type { Browser, Page } from '@playwright/test';
-import { findPicture } from '../../app/pictures';
+import { findPicture } from '../../support/findPicture';
 import { readPdf } from '../../support/readPdf';
 import { printFrozenHtml } from '../../support/sheetHarness';
+import { dispatchPageMessage, WEB_VIEW_OPTIONS, type MessageTarget } from '../../support/webViewPage';
 
 export type Commands = Awaited<ReturnType<typeof createCommands>>;
-
-const WEB_VIEW_OPTIONS = { viewport: { width: 360, height: 640 }, isMobile: true, offline: true };
-/** tsx wraps named functions in `__name`, also inside the functions that Playwright sends to the page. */
-const TSX_HELPER_SCRIPT = 'window.__name = (target) => target; undefined';
 
 export async function createCommands(browser: Browser, onMessage: (webViewId: string, data: string) => void) {
   const context = await browser.newContext(WEB_VIEW_OPTIONS);
@@ -29,8 +26,9 @@ export async function createCommands(browser: Browser, onMessage: (webViewId: st
     async openPage(webViewId: string, html: string) {
       const page = idlePages.pop() ?? (await context.newPage());
       pagesById.set(webViewId, page);
-      const bridgeScript = `window.ReactNativeWebView = { postMessage: (data) => void postToApp('${webViewId}', data) }`;
-      await page.evaluate(`${bridgeScript}; ${TSX_HELPER_SCRIPT}`);
+      await page.evaluate(
+        `window.ReactNativeWebView = { postMessage: (data) => void postToApp('${webViewId}', data) }`,
+      );
       await page.setContent(html);
     },
 
@@ -41,13 +39,9 @@ export async function createCommands(browser: Browser, onMessage: (webViewId: st
       idlePages.push(page);
     },
 
-    async dispatchMessage(webViewId: string, target: 'document' | 'window', data: string) {
-      const script = `${target}.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data })}))`;
-      // A destroyed WebView drops messages silently.
-      await pagesById
-        .get(webViewId)
-        ?.evaluate(script)
-        .catch(() => undefined);
+    async dispatchMessage(webViewId: string, target: MessageTarget, data: string) {
+      const page = pagesById.get(webViewId);
+      if (page) await dispatchPageMessage(page, target, data);
     },
 
     readSheetText: (webViewId: string) => getSheet(webViewId).innerText(),

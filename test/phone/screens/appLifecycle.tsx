@@ -16,9 +16,6 @@ import { callChromium, startChromium, stopChromium } from '../chromium/client';
 import { fakePhone } from '../fakes/fakePhone';
 import { findElement, pressButtons } from './gestures';
 
-/** With a cold cache, a test that first opens a lazy screen also waits for Babel. */
-const TEST_TIMEOUT_MS = 180_000;
-
 export const SAMPLE_PORTRAIT = readFileSync(SAMPLE_PORTRAIT_PATH);
 
 /** Stores `biodatas` as an earlier run of the app would have, each photo as `SAMPLE_PORTRAIT`. */
@@ -66,7 +63,6 @@ export async function restartApp(): Promise<void> {
 export function registerAppHooks(): void {
   const consoleError = jest.spyOn(console, 'error');
 
-  jest.setTimeout(TEST_TIMEOUT_MS);
   beforeAll(startChromium);
   afterAll(stopChromium);
 

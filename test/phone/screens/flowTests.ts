@@ -19,7 +19,7 @@ import {
   waitUntilIdle,
 } from './gestures';
 import { listSavedFiles, readPreviewText, readSavedPdf, readSharedPdf } from './outputs';
-import { listStrayStrings } from './strayStrings';
+import { listUnwrappedStrings } from './unwrappedStrings';
 import { waitUntil } from './waitUntil';
 
 const sample = createSampleBiodata();
@@ -115,7 +115,7 @@ export function defineFlowTests(): void {
     await launchApp();
     for (const testId of ['card', 'next', 'next', 'next', 'next', 'proofread', 'share', 'dialog-close']) {
       await findElement(testId);
-      expect(listStrayStrings()).toEqual([]);
+      expect(listUnwrappedStrings()).toEqual([]);
       await pressButtons(testId);
     }
   });
