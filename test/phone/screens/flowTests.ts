@@ -5,7 +5,6 @@ import { decodeDataUri } from '../../../src/sheet/dataUri';
 import { readMetadata } from '../../contract/pictures';
 import { createSampleBiodata, SAMPLE_NAME } from '../../support/sampleBiodata';
 import { fakePhone } from '../fakes/fakePhone';
-import { describeOn } from '../host/platformTests';
 import { launchApp, launchAtForm, launchAtPreview, storeBiodatas } from './appLifecycle';
 import {
   findElement,
@@ -120,16 +119,14 @@ export function defineFlowTests(): void {
     }
   });
 
-  describeOn('android', 'hardware Back', () => {
-    test('returns through the visited steps to Home, with the text kept', async () => {
-      await launchAtForm(sample);
-      await typeText('field-name', 'सुमेध');
-      await pressButtons('next');
-      await findElement('pick-photo');
-      pressHardwareBack();
-      expect(await readInputValue('field-name')).toBe('सुमेध');
-      pressHardwareBack();
-      expect(await readText('card')).toContain('सुमेध');
-    });
+  test('hardware Back returns through the visited steps to Home, with the text kept', async () => {
+    await launchAtForm(sample);
+    await typeText('field-name', 'सुमेध');
+    await pressButtons('next');
+    await findElement('pick-photo');
+    pressHardwareBack();
+    expect(await readInputValue('field-name')).toBe('सुमेध');
+    pressHardwareBack();
+    expect(await readText('card')).toContain('सुमेध');
   });
 }
