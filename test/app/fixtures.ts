@@ -4,13 +4,14 @@ import { serveDirectory } from '../support/serveDirectory';
 import { createDriver, type Driver } from './driver';
 
 const TEST_BUILD_DIRECTORY = 'web/dist-test';
+const CACHE_MAX_AGE_SECONDS = 3600;
 
 export const test = base.extend<{ app: Driver }, { origin: string }>({
   origin: [
     // Playwright reads a fixture's dependencies from this pattern.
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
-      const server = await serveDirectory(TEST_BUILD_DIRECTORY);
+      const server = await serveDirectory(TEST_BUILD_DIRECTORY, { maxAge: CACHE_MAX_AGE_SECONDS });
       await provide(server.origin);
       server.stop();
     },
