@@ -37,7 +37,8 @@ test('a failed save stays on screen until a retry works', async ({ app, page }) 
   await app.getElement('field-name').fill('सुमेध');
   await app.pressButtons('back', 'retry');
   await expect(app.getElement('failure')).toContainText('जागा संपल्यामुळे');
-  await restoreWrites.evaluate((restore) => restore());
+  // Restoring before the press would let a pending autosave succeed and remove the button.
+  await restoreWrites.evaluate((restore) => addEventListener('click', restore, { capture: true }));
   await app.pressButtons('retry');
   await expect(app.getElement('failure')).toHaveCount(0);
 });
