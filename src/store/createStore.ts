@@ -15,7 +15,10 @@ function createAutosaveMiddleware(): Middleware<object, RootState, AppDispatch> 
   let timer: ReturnType<typeof setTimeout> | undefined;
   return (store) => (next) => (action) => {
     const result = next(action);
-    if ((biodataEdited.match(action) || recordsRead.match(action)) && selectUnsavedIds(store.getState()).length > 0) {
+    if (
+      (biodataEdited.match(action) || recordsRead.match(action)) &&
+      selectUnsavedIds(store.getState()).length > 0
+    ) {
       clearTimeout(timer);
       timer = setTimeout(() => store.dispatch(flushEdits()), AUTOSAVE_DELAY_MS);
     }

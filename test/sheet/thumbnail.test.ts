@@ -60,7 +60,12 @@ test('a thumbnail on its frame image looks like the page', async ({ sheet }) => 
   const content = Buffer.from(decodeDataUri(await sheet.renderThumbnail(input, 420)));
 
   const frame = sharp(`src/screens/design/generated/${input.designId}.webp`);
-  const pixels = await readPixels(await frame.composite([{ input: content }]).png().toBuffer());
+  const pixels = await readPixels(
+    await frame
+      .composite([{ input: content }])
+      .png()
+      .toBuffer(),
+  );
   const differences = pixels.map((value, index) => Math.abs(value - expectedPixels[index]));
   expect(Math.max(...differences)).toBeLessThan(64);
 });

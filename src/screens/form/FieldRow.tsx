@@ -43,7 +43,11 @@ interface Props {
 }
 
 /** Subscribes to its own field, so that a keystroke renders this row alone. */
-export const FieldRow = memo(function FieldRow({ fieldId, language, isValidated }: Props): ReactElement | null {
+export const FieldRow = memo(function FieldRow({
+  fieldId,
+  language,
+  isValidated,
+}: Props): ReactElement | null {
   const translate = useTranslate();
   const colors = useColors();
   const biodataId = useBiodataId();

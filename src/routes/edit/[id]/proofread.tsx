@@ -1,3 +1,5 @@
 import { createLazyRoute } from '../../../screens/app/createLazyRoute';
 
-export default createLazyRoute(async () => (await import('../../../screens/biodataScreens')).ProofreadingList);
+export default createLazyRoute(
+  async () => (await import('../../../screens/biodataScreens')).ProofreadingList,
+);
