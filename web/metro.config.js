@@ -1,6 +1,6 @@
 const config = require('../scripts/createMetroConfig').createMetroConfig(__dirname);
 
-/** Metro's defaults, then the packages that would otherwise be bundled twice, as ES and CommonJS modules. */
+/** React, as in Metro's default, then the packages that would otherwise be bundled twice, as ES and CommonJS modules. */
 const NON_INLINED_REQUIRES = ['react', 'react/jsx-runtime', 'react-native', '@sentry/core', 'immer'];
 
 // Evaluates each module on first use, so that Home and the first export skip the code they never call.
@@ -11,5 +11,8 @@ config.transformer.getTransformOptions = async () => ({
     nonInlinedRequires: NON_INLINED_REQUIRES,
   },
 });
+
+// Terser's compression passes take a third of the build's time, and save 3% after gzip.
+config.transformer.minifierConfig.compress = false;
 
 module.exports = config;
