@@ -90,17 +90,14 @@ async function createContentWithRow(changes: Partial<DocumentRow>, sectionIndex 
 }
 
 test.describe('every design', () => {
-  for (const [designIndex, design] of DESIGNS.entries()) {
-    test(`${design.id} fits typical, short and long biodatas`, async ({ sheet }) => {
-      for (const language of LANGUAGES)
-        await expectSinglePage(sheet, await createSampleContent({ language }), design);
-
-      // The other row counts take one language per design, in rotation.
-      const language = LANGUAGES[designIndex % LANGUAGES.length];
-      const shortContent = await createSampleContent({ language, rowCount: SHORT_ROW_COUNT });
-      const longContent = await createSampleContent({ language, rowCount: LONG_ROW_COUNT });
-      await expectSinglePage(sheet, shortContent, design);
-      await expectFaultlessFit(sheet, longContent, design);
+  for (const design of DESIGNS) {
+    test(`${design.id} fits short, typical and long biodatas in every language`, async ({ sheet }) => {
+      for (const language of LANGUAGES) {
+        const createContent = (rowCount?: number) => createSampleContent({ language, rowCount });
+        await expectSinglePage(sheet, await createContent(SHORT_ROW_COUNT), design);
+        await expectSinglePage(sheet, await createContent(), design);
+        await expectFaultlessFit(sheet, await createContent(LONG_ROW_COUNT), design);
+      }
     });
   }
 });

@@ -42,6 +42,7 @@ export async function openSheet(page: Page) {
 
   return {
     showPages: (input: SheetInput) => page.evaluate((arg) => window.sheetHarness.sheet.showPages(arg), input),
+    clearPages: () => page.evaluate(() => window.sheetHarness.sheet.clearPages()),
     zoomBy: (factor: number) => page.evaluate((arg) => window.sheetHarness.sheet.zoomBy(arg), factor),
     freezeHtml: (input: SheetInput) =>
       page.evaluate((arg) => window.sheetHarness.sheet.freezeHtml(arg), input),
