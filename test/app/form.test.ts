@@ -144,6 +144,14 @@ test("Enter in a section's last field opens the next section", async ({ app }) =
   await expect(app.getElement('field-father')).toBeFocused();
 });
 
+test('Enter stays on a time that lacks its period', async ({ app, page }) => {
+  await app.pressButtons('back', 'create');
+  await app.getElement('field-birthTime').fill('7');
+  await app.getElement('field-birthTime-minute').fill('20');
+  await page.keyboard.press('Enter');
+  await expect(page.locator('input:focus')).toHaveCount(0);
+});
+
 test('Enter skips a hidden field', async ({ app }) => {
   await app.pressButtons('hide-birthDate');
   await app.getElement('field-name').press('Enter');

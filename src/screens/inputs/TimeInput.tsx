@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { parseTimeDraft, toTimeDraft } from '../../biodata/drafts';
 import { getFieldLabel } from '../../biodata/fields';
 import { DAY_PERIODS } from '../../biodata/times';
@@ -19,6 +20,8 @@ export function TimeInput(props: FieldInputProps): ReactElement {
     <>
       <NumberInputs
         {...props}
+        // An unfinished time usually lacks its period, which moving on would scroll out of view.
+        onSubmit={field.draft ? Keyboard.dismiss : props.onSubmit}
         parts={[
           { name: 'hour', value: hour, isInvalid, onChangeText: setHour },
           { name: 'minute', value: minute, isInvalid, onChangeText: setMinute },
