@@ -1,6 +1,14 @@
 import type { Language } from '../i18n/language';
 import { FIELD_LABELS } from '../i18n/words/fieldLabels';
-import type { Field, FieldContent, FieldKey, FieldType, NewField, Section } from './model';
+import {
+  SECTIONS,
+  type Field,
+  type FieldContent,
+  type FieldKey,
+  type FieldType,
+  type NewField,
+  type Section,
+} from './model';
 
 /** Declaration order is the order of suggestions under "Add field". */
 const FIELD_DEFINITIONS: Record<FieldKey, { section: Section; type: FieldType }> = {
@@ -103,4 +111,9 @@ export function replaceContent(field: Field, content: FieldContent): Field {
 
 export function isFieldFilled({ value, detail, usesDefault }: NewField): boolean {
   return Boolean(usesDefault || value.trim() || detail?.trim());
+}
+
+/** Returns `fields` in the form's order: by section, and otherwise as stored. */
+export function sortBySection(fields: readonly Field[]): Field[] {
+  return SECTIONS.flatMap((section) => fields.filter((field) => field.section === section));
 }

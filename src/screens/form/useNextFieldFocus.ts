@@ -1,5 +1,5 @@
 import { Keyboard } from 'react-native';
-import { SECTIONS } from '../../biodata/model';
+import { sortBySection } from '../../biodata/fields';
 import { nextFieldRequested } from '../../store/formSlice';
 import { useAppDispatch } from '../shared/appContext';
 import { useBiodataGetter } from '../shared/BiodataScope';
@@ -9,8 +9,7 @@ export function useNextFieldFocus(fieldId: string): () => void {
   const dispatch = useAppDispatch();
   const getBiodata = useBiodataGetter();
   return () => {
-    const { fields } = getBiodata();
-    const orderedFields = SECTIONS.flatMap((section) => fields.filter((field) => field.section === section));
+    const orderedFields = sortBySection(getBiodata().fields);
     const laterFields = orderedFields.slice(orderedFields.findIndex(({ id }) => id === fieldId) + 1);
     const nextField = laterFields.find(({ hidden }) => !hidden);
     if (nextField) dispatch(nextFieldRequested(nextField.id));

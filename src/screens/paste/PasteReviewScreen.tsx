@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getFieldLabel, isFieldFilled, replaceContent } from '../../biodata/fields';
-import { SECTIONS, type Biodata, type Field } from '../../biodata/model';
+import { getFieldLabel, isFieldFilled, replaceContent, sortBySection } from '../../biodata/fields';
+import type { Biodata, Field } from '../../biodata/model';
 import type { Language } from '../../i18n/language';
 import { PASTE } from '../../i18n/messages/paste';
 import { pastedFieldCorrected, pasteTextChanged } from '../../store/draftsSlice';
@@ -47,9 +47,7 @@ function listUnderstoodIds(biodata: Biodata | null): string[] {
     biodata?.fields.filter(
       (field) => isFieldFilled(field) && !field.usesDefault && field.id !== LEFTOVER_FIELD_ID,
     ) ?? [];
-  return SECTIONS.flatMap((section) =>
-    fields.filter((field) => field.section === section).map(({ id }) => id),
-  );
+  return sortBySection(fields).map(({ id }) => id);
 }
 
 export function PasteReviewScreen(): ReactElement | null {
