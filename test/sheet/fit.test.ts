@@ -212,8 +212,7 @@ test.describe('fitting', () => {
     sheet,
   }) => {
     const twoPageSizesPt = new Set<number>();
-    // Each size holds at least two rows more than the size above it.
-    for (let rowCount = TWO_PAGE_ROW_COUNT; rowCount <= THREE_PAGE_ROW_COUNT; rowCount += 2) {
+    for (let rowCount = TWO_PAGE_ROW_COUNT; rowCount <= THREE_PAGE_ROW_COUNT; rowCount++) {
       const content = await createSampleContent({ rowCount });
       const { pageCount, bodySizePt } = await expectFaultlessFit(sheet, content, DEFAULT_DESIGN);
       if (pageCount > 2) break;

@@ -25,6 +25,16 @@ test('a print call that hangs times out', async () => {
   await rejection;
 });
 
+test('createPdf works after a timeout', async () => {
+  jest.useFakeTimers();
+  fakePhone.printToFileAnswer = 'hang';
+  void printer.createPdf(sheet, input).catch(() => undefined);
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  fakePhone.printToFileAnswer = 'succeed';
+  expect(Buffer.from(await printer.createPdf(sheet, input)).toString()).toContain(html);
+});
+
 test('createPdf returns the printed file', async () => {
   expect(Buffer.from(await printer.createPdf(sheet, input)).toString()).toContain(html);
 });

@@ -142,3 +142,10 @@ describe('omitting income', () => {
     expect(removeOmittedText(text, ['income'])).toBe(text);
   });
 });
+
+test.each([
+  ['विलास सरवदे (मो. ९८७६५ ४३२१०)', 'विलास सरवदे'],
+  ['Vilas, +91-98765-43210, vilas@example.com\nPune', 'Vilas\nPune'],
+])('without contacts and income, %j is %j', (text, expected) => {
+  expect(removeOmittedText(text, ['contact', 'income'])).toBe(expected);
+});
